@@ -1,0 +1,9 @@
+/** Generators by name. `npm run art` runs all of them; `npm run art -- plants` runs one. */
+const GENERATORS: Record<string, () => void> = {}
+
+const requestedNames = process.argv.slice(2)
+for (const name of requestedNames.length > 0 ? requestedNames : Object.keys(GENERATORS)) {
+  const generate = GENERATORS[name]
+  if (!generate) throw new Error(`Unknown generator "${name}"`)
+  generate()
+}
