@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react'
+import { Pressable, ScrollView } from 'react-native'
+import { Icon, type IconName } from './Icon'
+import { Text } from './Text'
+
+interface ChipProps {
+  label: string
+  onPress(): void
+  isSelected?: boolean
+  icon?: IconName
+  isDisabled?: boolean
+  accessibilityLabel?: string
+}
+
+export function Chip({
+  label,
+  onPress,
+  isSelected,
+  icon,
+  isDisabled = false,
+  accessibilityLabel = label,
+}: ChipProps): ReactElement {
+  const contentColor = isSelected ? 'onAccent' : 'foreground'
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      aria-selected={isSelected}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full px-4 py-2 active:opacity-70 ${isSelected ? 'bg-primary' : 'bg-card'} ${isDisabled ? 'opacity-40' : ''}`}
+    >
+      {icon && <Icon name={icon} size={18} color={contentColor} />}
+      <Text variant="label" weight={isSelected ? 'bold' : 'medium'} color={contentColor}>
+        {label}
+      </Text>
+    </Pressable>
+  )
+}
+
+/** Scrolls sideways through the 20-point gutters of its parent. */
+export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-5 shrink-0 grow-0"
+      contentContainerClassName="gap-2 px-5"
+    >
+      {children}
+    </ScrollView>
+  )
+}

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react'
+import { Pressable, View } from 'react-native'
+import { Icon } from './Icon'
+import { ROW_CLASSES, RowContent, type RowContentProps } from './RowContent'
+
+interface ListRowProps extends RowContentProps {
+  /** Without it the row only displays its content. */
+  onPress?(): void
+  /** Replaces the chevron; `null` removes it. */
+  trailing?: ReactNode
+  isDisabled?: boolean
+}
+
+export function ListRow({
+  onPress,
+  trailing,
+  isDisabled = false,
+  ...content
+}: ListRowProps): ReactElement {
+  if (!onPress) {
+    return (
+      <View accessible className={ROW_CLASSES}>
+        <RowContent {...content} />
+        {trailing}
+      </View>
+    )
+  }
+  const chevron = <Icon name={isDisabled ? 'lock-outline' : 'chevron-right'} color="muted" />
+  return (
+    <Pressable
+      role="button"
+      aria-label={content.title}
+      aria-valuetext={content.subtitle}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      className={`${ROW_CLASSES} active:bg-inset ${isDisabled ? 'opacity-60' : ''}`}
+    >
+      <RowContent {...content} />
+      {trailing === undefined ? chevron : trailing}
+    </Pressable>
+  )
+}
