@@ -1,5 +1,7 @@
+import { generateRoom } from './room/generate-room'
+
 /** Generators by name. `npm run art` runs all of them; `npm run art -- plants` runs one. */
-const GENERATORS: Record<string, () => void> = {}
+const GENERATORS: Record<string, () => void> = { room: generateRoom }
 
 const requestedNames = process.argv.slice(2)
 for (const name of requestedNames.length > 0 ? requestedNames : Object.keys(GENERATORS)) {

@@ -1,0 +1,1 @@
+export type LampState = 'notOwned' | 'off' | 'on'
