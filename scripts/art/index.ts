@@ -1,7 +1,11 @@
+import { generatePlants } from './plants/generate-plants'
 import { generateRoom } from './room/generate-room'
 
 /** Generators by name. `npm run art` runs all of them; `npm run art -- plants` runs one. */
-const GENERATORS: Record<string, () => void> = { room: generateRoom }
+const GENERATORS: Record<string, () => void> = {
+  plants: generatePlants,
+  room: generateRoom,
+}
 
 const requestedNames = process.argv.slice(2)
 for (const name of requestedNames.length > 0 ? requestedNames : Object.keys(GENERATORS)) {
