@@ -1,8 +1,12 @@
 import { generatePlants } from './plants/generate-plants'
 import { generateRoom } from './room/generate-room'
+import { generateAppIdentity } from './sprites/app-identity'
+import { generateSprites } from './sprites/generate-sprites'
 
 /** Generators by name. `npm run art` runs all of them; `npm run art -- plants` runs one. */
 const GENERATORS: Record<string, () => void> = {
+  sprites: generateSprites,
+  app: generateAppIdentity,
   plants: generatePlants,
   room: generateRoom,
 }
