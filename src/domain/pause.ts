@@ -1,0 +1,24 @@
+import { type ActionResult, acceptAction, refuseAction } from './action'
+import { checkpointPlants } from './checkpoint'
+import type { GameState } from './game-state'
+
+/** The `pausedUntil` of a pause that lasts until it is turned off: the year 9000. */
+export const PAUSED_INDEFINITELY = Date.UTC(9000, 0, 1)
+
+export function isPaused({
+  pausedUntil,
+  clock,
+}: Pick<GameState, 'pausedUntil' | 'clock'>): boolean {
+  return pausedUntil !== null && pausedUntil > clock.now
+}
+
+export function startPause(state: GameState, { until }: { until: number }): ActionResult {
+  if (until <= state.clock.now) return refuseAction('notAvailable')
+  return acceptAction({ ...checkpointPlants(state), pausedUntil: until })
+}
+
+/** Keeps the end time, so that plants last saved during the pause skip it on the next launch. */
+export function endPause(state: GameState): ActionResult {
+  if (!isPaused(state)) return refuseAction('alreadyDone')
+  return acceptAction({ ...state, pausedUntil: state.clock.now })
+}
