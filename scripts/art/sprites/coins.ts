@@ -12,8 +12,8 @@ function drawCoin(): SpriteCanvas {
     1,
     1,
     `
-    ....uuuuuY.... ..uuwyyyyYYY.. .uwyyYYYYyyYy. .uyYYYYYYYYYy. uuyYYYYYoooYyy uyYoooYooouYyo uyYoooyoouYYyo
-    uyYYooooyuYYyo uyYYYuoouYYYyo YYYYYYoouYYYyo .YYYYYoouYYyo. .yYYYYYuuYyyo. ..yyyyyyyyoo.. ....oooooo....`,
+    ....uuuuuY.... ..uuwYYYYYYY.. .uwuYYYYYYYYy. .uuYYYYooooYy. uuYYYoooyyoYyy uYYYooyyuyoYyo uYYYoyyuyyoYyo
+    uYYYoyuyyoYYyo uYYYouyyooYYyo YYYYooooYYYYyo .YYoYYYYYYYyo. .yYYYYYYYyyyo. ..yyyyyyyyoo.. ....oooooo....`,
   )
 }
 

@@ -34,7 +34,7 @@ const EYE_GRIDS: Record<Expression, string> = {
   neutral: '.kk.......kk. kwkk.....kwkk kkkk.....kkkk .kn.......kn.',
   closed: '............. ............. k..k.....k..k .kk.......kk.',
   happy: '............. .kk.......kk. k..k.....k..k',
-  sad: '..k.......k.. kk.........kk .wk.......wk. .kk.......kk. .B.........B. .i...........',
+  sad: '...k.....k... .kk.......kk. kwkk.....kwkk .kk.......kk. .B.........B. .b...........',
 }
 
 const CAT_HEAD_ROWS = [
@@ -72,10 +72,10 @@ function drawCatHead(expression: Expression): PixelCanvas {
     2,
   )
   const mouths = {
-    neutral: '..p.. T.t.T .t.t.',
-    closed: '..p.. T.t.T .t.t.',
-    happy: '..p.. ..... .rrr. .rPr.',
-    sad: '..p.. ..... ..t.. .t.t.',
+    neutral: '...p... n..n..n .nn.nn.',
+    closed: '...p... n..n..n .nn.nn.',
+    happy: '...p... .nnnnn. ..nRn.. ...n...',
+    sad: '...p... ....... ...n... ..n.n..',
   }
   if (expression === 'sad') {
     canvas
@@ -96,9 +96,9 @@ function drawCatHead(expression: Expression): PixelCanvas {
       )
   }
   return canvas
-    .drawGrid(4, 13, 'RR.............RR')
-    .drawGrid(6, 9, EYE_GRIDS[expression])
-    .drawGrid(10, 12, mouths[expression])
+    .drawGrid(4, 12, 'RR.............RR')
+    .drawGrid(6, 8, EYE_GRIDS[expression])
+    .drawGrid(9, 12, mouths[expression])
     .drawGrid(
       0,
       12,

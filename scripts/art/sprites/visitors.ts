@@ -49,8 +49,8 @@ function drawHedgehog(frameIndex: number): SpriteCanvas {
       ),
       [wood[0], wood[3], wood[4], '#fbe8c8', cream[4]],
     )
-    .drawOutlinedGrid(17, 19, 'NN NP')
-    .drawGrid(22, 23, frameIndex === 2 ? '.. kk' : 'wk kk')
+    .drawOutlinedGrid(17, 19, 'NN NT')
+    .drawGrid(22, 23, frameIndex === 2 ? '.. kk' : 'kk kk')
     .drawGrid(20, 26, 'RR..k .....k')
     .drawGrid(29, 23 - sniff, 'kk kk')
     .drawOutlinedGrid(8, 9, '..nG .RRr. RwRRr RRRrr .rrr.')
@@ -58,8 +58,8 @@ function drawHedgehog(frameIndex: number): SpriteCanvas {
 
 function drawOwl(frameIndex: number): SpriteCanvas {
   const eyeGrids = [
-    '.YYY. YwkkY YkkkY Ykkky .yyy.',
-    '.YYY. YYwkk YYkkk YYkkk .yyy.',
+    '.kkk. kwkkk kkkkk kkkok .koo.',
+    '.kkk. kkkwk kkkkk kokkk .ook.',
     '..... ..... k...k .kkk.',
   ]
   const eyeGrid = eyeGrids[frameIndex] ?? ''
