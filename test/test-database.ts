@@ -1,0 +1,103 @@
+import type { SQLiteDatabase } from 'expo-sqlite'
+import initializeSqlJs, { type Database, type SqlValue } from 'sql.js'
+
+const WRITE_STATEMENT_PATTERN = /^\s*(insert|update|delete|replace)\b/i
+
+const sqlJsPromise = initializeSqlJs()
+
+/** An in-memory SQLite file behind the part of the expo-sqlite API that the app uses. */
+export interface TestDatabase {
+  /** Opens a new connection to the committed data, as a restart does, and closes the last one. */
+  open(): Promise<SQLiteDatabase>
+  /** While true, `open` rejects. */
+  isOpenFailing: boolean
+  /** Each INSERT, UPDATE, DELETE and REPLACE that has run. Set `length = 0` to reset it. */
+  writeStatements: string[]
+  /** Makes the `writeNumber`th write statement from now throw once. 1 is the next one. */
+  failWrite(writeNumber?: number): void
+  /** Runs `sql` on the open connection, with no counting and no injected failure. */
+  query(sql: string): Record<string, SqlValue>[]
+  /** Returns the database file. The open connection stays usable. */
+  exportBytes(): Uint8Array
+}
+
+export function createTestDatabase(initialBytes?: Uint8Array): TestDatabase {
+  let connection: Database | undefined
+  let writesUntilFailure = Number.POSITIVE_INFINITY
+
+  function getConnection(): Database {
+    if (!connection) throw new Error('The test database has no connection: call open() first')
+    return connection
+  }
+
+  function recordWrite(sql: string): void {
+    writesUntilFailure -= 1
+    if (writesUntilFailure === 0) throw new Error('SQLITE_FULL: database or disk is full')
+    database.writeStatements.push(sql)
+  }
+
+  function createClient(target: Database): SQLiteDatabase {
+    const client = {
+      execSync: (sql: string) => void target.exec(sql),
+      prepareSync: (sql: string) => ({
+        executeSync(parameters: SqlValue[]) {
+          if (WRITE_STATEMENT_PATTERN.test(sql)) recordWrite(sql)
+          const rows = selectRows(target, sql, parameters)
+          return {
+            changes: target.getRowsModified(),
+            getAllSync: () => rows,
+            getFirstSync: () => rows[0] ?? null,
+          }
+        },
+        executeForRawResultSync: (parameters: SqlValue[]) => ({
+          getAllSync: () => target.exec(sql, parameters)[0]?.values ?? [],
+        }),
+      }),
+    }
+    return client as unknown as SQLiteDatabase
+  }
+
+  const database: TestDatabase = {
+    isOpenFailing: false,
+    writeStatements: [],
+
+    async open(): Promise<SQLiteDatabase> {
+      if (database.isOpenFailing) throw new Error('SQLITE_CANTOPEN: unable to open database file')
+      const sqlJs = await sqlJsPromise
+      const bytes = connection?.export() ?? initialBytes
+      connection?.close()
+      connection = new sqlJs.Database(bytes)
+      return createClient(connection)
+    },
+
+    failWrite(writeNumber = 1): void {
+      writesUntilFailure = writeNumber
+    },
+
+    query: (sql) => selectRows(getConnection(), sql, []),
+
+    exportBytes(): Uint8Array {
+      // sql.js reopens the connection to export it, which resets its pragmas.
+      const [pragma] = database.query('PRAGMA foreign_keys')
+      const bytes = getConnection().export()
+      getConnection().exec(`PRAGMA foreign_keys = ${pragma?.foreign_keys}`)
+      return bytes
+    },
+  }
+  return database
+}
+
+function selectRows(
+  connection: Database,
+  sql: string,
+  parameters: SqlValue[],
+): Record<string, SqlValue>[] {
+  const statement = connection.prepare(sql, parameters)
+  try {
+    const rows = []
+    while (statement.step()) rows.push(statement.getAsObject())
+    return rows
+  } finally {
+    statement.free()
+  }
+}
