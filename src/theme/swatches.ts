@@ -17,3 +17,8 @@ export type SwatchId = keyof typeof SWATCHES
 export const SWATCH_IDS = Object.keys(SWATCHES) as SwatchId[]
 
 export const DEFAULT_BACKGROUND_COLOR = SWATCHES.meadow
+
+/** An imported save can hold a `color` that is no swatch. */
+export function findSwatchId(color: string): SwatchId | undefined {
+  return SWATCH_IDS.find((swatchId) => SWATCHES[swatchId] === color.toUpperCase())
+}

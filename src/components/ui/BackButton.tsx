@@ -11,5 +11,12 @@ export function navigateBack(): void {
 
 export function BackButton({ onPress = navigateBack }: { onPress?(): void }): ReactElement {
   const { t } = useTranslation()
-  return <IconButton icon="arrow-back" label={t('buttons.back')} onPress={onPress} />
+  return (
+    <IconButton
+      testID="back-button"
+      icon="arrow-back"
+      label={t('buttons.back')}
+      onPress={onPress}
+    />
+  )
 }

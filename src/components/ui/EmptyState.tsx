@@ -8,7 +8,7 @@ interface EmptyStateProps {
   picture: ReactNode
   title: string
   message: string
-  action?: { label: string; icon?: IconName; onPress(): void }
+  action?: { label: string; icon?: IconName; isLoading?: boolean; onPress(): void }
 }
 
 /** Grows to fill its parent, with its content centred. */

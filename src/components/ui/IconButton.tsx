@@ -17,6 +17,7 @@ interface IconButtonProps {
   onPress(): void
   variant?: keyof typeof VARIANTS
   isDisabled?: boolean
+  testID?: string
 }
 
 export function IconButton({
@@ -25,6 +26,7 @@ export function IconButton({
   onPress,
   variant = 'card',
   isDisabled = false,
+  testID,
 }: IconButtonProps): ReactElement {
   const { colors, shadows } = useTheme()
   const { fill, content } = VARIANTS[variant]
@@ -33,6 +35,7 @@ export function IconButton({
       role="button"
       aria-label={label}
       disabled={isDisabled}
+      testID={testID}
       onPress={() => onPress()}
       className={`h-11 w-11 items-center justify-center rounded-full active:opacity-70 ${isDisabled ? 'opacity-40' : ''}`}
       style={[{ backgroundColor: colors[fill] }, variant !== 'inset' && shadows.card]}

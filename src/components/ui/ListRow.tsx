@@ -9,17 +9,19 @@ interface ListRowProps extends RowContentProps {
   /** Replaces the chevron; `null` removes it. */
   trailing?: ReactNode
   isDisabled?: boolean
+  testID?: string
 }
 
 export function ListRow({
   onPress,
   trailing,
   isDisabled = false,
+  testID,
   ...content
 }: ListRowProps): ReactElement {
   if (!onPress) {
     return (
-      <View accessible className={ROW_CLASSES}>
+      <View accessible testID={testID} className={ROW_CLASSES}>
         <RowContent {...content} />
         {trailing}
       </View>
@@ -32,6 +34,7 @@ export function ListRow({
       aria-label={content.title}
       aria-valuetext={content.subtitle}
       disabled={isDisabled}
+      testID={testID}
       onPress={() => onPress()}
       className={`${ROW_CLASSES} active:bg-inset ${isDisabled ? 'opacity-60' : ''}`}
     >

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native'
 import type { ColorName } from '@/theme/color-names'
-import type { FontWeight } from '@/theme/fonts'
+import type { Fonts, FontWeight } from '@/theme/fonts'
 import { useTheme } from '@/theme/theme-context'
 
 interface VariantStyle {
@@ -32,24 +32,27 @@ interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS
   weight?: FontWeight
   color?: ColorName
+  /** For text in a language other than the active one. */
+  fonts?: Fonts
 }
 
 export function Text({
   variant = 'body',
   weight,
   color = 'foreground',
+  fonts,
   style,
   ...props
 }: TextProps): ReactElement {
-  const { colors, fonts } = useTheme()
+  const theme = useTheme()
   const variantStyle = VARIANTS[variant]
   return (
     <NativeText
       maxFontSizeMultiplier={variantStyle.maxScale}
       style={[
         variantStyle.style,
-        fonts[weight ?? variantStyle.weight],
-        { color: colors[color] },
+        (fonts ?? theme.fonts)[weight ?? variantStyle.weight],
+        { color: theme.colors[color] },
         style,
       ]}
       {...props}

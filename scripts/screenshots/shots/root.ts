@@ -1,0 +1,3 @@
+import type { Shot } from '../shot'
+
+export const shots: Shot[] = [{ name: 'not-found', scenario: 'showcase', route: '/unknown' }]

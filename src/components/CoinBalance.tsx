@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { PixelIcon } from '@/graphics/sprites/PixelIcon'
+import { useFormatters } from '@/i18n/formatters'
+import { useGame } from '@/store/game-context'
+import { useTheme } from '@/theme/theme-context'
+import { Text } from './ui/Text'
+
+export function CoinBalance(): ReactElement {
+  const { t } = useTranslation()
+  const { formatNumber } = useFormatters()
+  const { shadows } = useTheme()
+  const coins = useGame((state) => state.coins)
+  return (
+    <View
+      accessible
+      aria-label={t('coins.balance', { count: coins })}
+      testID="coin-balance"
+      className="min-h-11 flex-row items-center gap-1.5 rounded-full bg-card pr-4 pl-3"
+      style={shadows.card}
+    >
+      <PixelIcon name="coin" size={24} />
+      <Text weight="bold" maxFontSizeMultiplier={1.4}>
+        {formatNumber(coins)}
+      </Text>
+    </View>
+  )
+}
