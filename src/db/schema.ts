@@ -4,6 +4,7 @@ import {
   check,
   index,
   integer,
+  primaryKey,
   real,
   sqliteTable,
   text,
@@ -84,7 +85,7 @@ export const plants = sqliteTable(
 export const infestations = sqliteTable(
   'infestations',
   {
-    id: text().primaryKey(),
+    id: text().notNull(),
     plantId: text()
       .notNull()
       .references(() => plants.id, { onDelete: 'cascade' }),
@@ -94,7 +95,7 @@ export const infestations = sqliteTable(
     ageHours: integer().notNull(),
   },
   (table) => [
-    unique('infestations_plant_pest').on(table.plantId, table.pest),
+    primaryKey({ columns: [table.plantId, table.pest] }),
     check('severity_range', isBetween(table.severity, 1, 5)),
   ],
 )

@@ -14,8 +14,8 @@ import { type Environment, findComfortablePlacement } from './environment'
 import type { CareType, Plant } from './plant'
 import { ROOT_ROT_CURE_MOISTURE } from './simulation/health'
 
-/** Misting this far past the need carries a plant furthest into the next day. */
-const MIST_MARGIN = 5
+/** Misting at least this far past the need keeps humidity in band for most of the next day. */
+const MIST_MARGIN = 8
 const WIPE_DUST = 30
 
 export interface CareSuggestion {

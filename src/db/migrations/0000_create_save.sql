@@ -5,17 +5,17 @@ CREATE TABLE `celebrations` (
 );
 --> statement-breakpoint
 CREATE TABLE `infestations` (
-	`id` text PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
 	`plant_id` text NOT NULL,
 	`pest` text NOT NULL,
 	`severity` integer NOT NULL,
 	`started_at` integer NOT NULL,
 	`age_hours` integer NOT NULL,
+	PRIMARY KEY(`plant_id`, `pest`),
 	FOREIGN KEY (`plant_id`) REFERENCES `plants`(`id`) ON UPDATE no action ON DELETE cascade,
 	CONSTRAINT "severity_range" CHECK("infestations"."severity" between 1 and 5)
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `infestations_plant_pest` ON `infestations` (`plant_id`,`pest`);--> statement-breakpoint
 CREATE TABLE `journal_entries` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`plant_id` text NOT NULL,
