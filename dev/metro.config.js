@@ -1,6 +1,15 @@
 const path = require('node:path')
 const { createMetroConfig } = require('../metro.shared')
 
+// Expo CLI calls this on every rebuild, and Node 20 lacks it.
+Promise.withResolvers ??= () => {
+  const resolvers = {}
+  resolvers.promise = new Promise((resolve, reject) =>
+    Object.assign(resolvers, { resolve, reject }),
+  )
+  return resolvers
+}
+
 /** expo-sqlite's web worker needs SharedArrayBuffer, which needs cross-origin isolation. */
 function setIsolationHeaders(_request, response, next) {
   response.setHeader('Cross-Origin-Embedder-Policy', 'credentialless')

@@ -40,9 +40,14 @@ export function createTestDatabase(initialBytes?: Uint8Array): TestDatabase {
     const client = {
       execSync: (sql: string) => void target.exec(sql),
       prepareSync: (sql: string) => ({
-        executeSync(parameters: SqlValue[]) {
+        executeSync(parameters: (SqlValue | undefined)[]) {
           if (WRITE_STATEMENT_PATTERN.test(sql)) recordWrite(sql)
-          const rows = selectRows(target, sql, parameters)
+          // expo-sqlite binds undefined as NULL, while sql.js throws.
+          const rows = selectRows(
+            target,
+            sql,
+            parameters.map((value) => value ?? null),
+          )
           return {
             changes: target.getRowsModified(),
             getAllSync: () => rows,

@@ -1,4 +1,4 @@
-import type { RandomSource } from '@/services/services'
+import type { RandomSource } from '@/domain/random'
 
 const MODULUS = 2 ** 32
 

@@ -1,0 +1,18 @@
+import type { GameState } from '@/domain/game-state'
+import { createEmptyShelf } from './empty-shelf'
+import { createFreshInstall } from './fresh-install'
+import { createOneSeedling } from './one-seedling'
+import { createShowcase } from './showcase'
+import { createThousandPlants } from './thousand-plants'
+import { createTrouble } from './trouble'
+
+export const SCENARIOS = {
+  'fresh-install': createFreshInstall,
+  'empty-shelf': createEmptyShelf,
+  'one-seedling': createOneSeedling,
+  showcase: createShowcase,
+  trouble: createTrouble,
+  'thousand-plants': createThousandPlants,
+} satisfies Record<string, (now: number) => GameState>
+
+export type ScenarioName = keyof typeof SCENARIOS

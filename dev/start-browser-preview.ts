@@ -1,0 +1,19 @@
+import { createDeviceServices } from '@/services/device/create-device-services'
+import type { Services } from '@/services/services'
+import type { DevEnvironment } from './dev-environment'
+import type { LaunchOptions } from './launch-options'
+import { registerDevApp } from './register-dev-app'
+
+declare global {
+  /** Lets Playwright control the preview. */
+  var devEnvironment: DevEnvironment
+}
+
+/** Replaces the device services that do not work in a browser. */
+function createBrowserServices(): Services {
+  return { ...createDeviceServices() }
+}
+
+export async function startBrowserPreview(launchOptions: LaunchOptions): Promise<void> {
+  globalThis.devEnvironment = await registerDevApp(createBrowserServices(), launchOptions)
+}
