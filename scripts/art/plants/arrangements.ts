@@ -46,13 +46,16 @@ export function drawStalkedLeaves(
 ): void {
   const { canvas, droop } = foliage
   const leaves = placedLeaves.map(([x, y, angle, length, shade]) => {
+    const side = angle < 0 ? -1 : 1
     const [baseX, baseY] = getDroopedPoint([x, y], droop)
-    const lift = Math.abs(angle) < 70 ? droop * length * 0.3 : 0
+    // A hanging blade needs room below its base, so low ones move outwards, past the rim.
+    const spread = side * droop * (y > 30 ? 5 : 2)
+    const lift = Math.abs(angle) < 70 ? droop * length * 0.2 : 0
     const leaf: Leaf = {
-      base: [Math.round(baseX), Math.round(baseY - lift)],
-      angle: getDroopedAngle(angle, droop),
+      base: [Math.round(baseX + spread), Math.round(baseY - lift)],
+      angle: getDroopedAngle(angle, droop * 0.92),
       length: length * (1 - 0.12 * droop),
-      bend: Math.sign(angle) * droop * 14,
+      bend: side * droop * 18,
       shade,
     }
     return fitLeaf(leaf, style)

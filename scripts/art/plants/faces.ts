@@ -4,11 +4,11 @@ import { FACE_ROWS, FACE_SHEET, getFaceCell } from '../../../src/graphics/plant/
 import { type Color, RAMPS } from '../lib/palette'
 import { PixelCanvas } from '../lib/pixel-canvas'
 
-/** The left eye; the right one is its mirror image, except for the highlight. */
+/** The left eye. The right one is a copy, so that both highlights face the light. */
 const EYES = {
-  open: ['....', '.wk.', '.kk.', '.kk.'],
-  wide: ['.kk.', 'kwkk', 'kkkk', '.kk.'],
-  small: ['....', '....', '.wk.', '.kk.'],
+  open: ['.kk.', 'kwkk', 'kkkk', '.kk.'],
+  small: ['....', '.kk.', '.kk.', '.kk.'],
+  hooded: ['....', 'kkkk', '.kk.', '.kk.'],
   smiling: ['....', '.kk.', 'k..k', '....'],
   closed: ['....', '....', 'k..k', '.kk.'],
   tired: ['....', '....', 'kkkk', '.kk.'],
@@ -19,10 +19,10 @@ const EYES = {
 
 const MOUTHS = {
   smile: ['.k..k.', '..kk..'],
-  wideSmile: ['k....k', '.kkkk.'],
+  grin: ['k....k', '.kkkk.'],
   laugh: ['.kkkk.', '.krrk.', '..kk..'],
   tiny: ['......', '..kk..'],
-  smirk: ['.....k', '.kkkk.'],
+  smirk: ['.....k', '..kkk.'],
   flat: ['......', '.kkkk.'],
   frown: ['......', '..kk..', '.k..k.'],
   panting: ['.kkkk.', '..rr..', '..rr..'],
@@ -43,6 +43,14 @@ const MARKS = {
   sparkle: [['.w.', 'www', '.w.'], 17, 0],
 } as const
 
+interface Ink {
+  line: Color
+  highlight: Color
+}
+
+export const DARK_INK: Ink = { line: '#3a2228', highlight: RAMPS.cream[4] }
+export const LIGHT_INK: Ink = { line: RAMPS.gold[4], highlight: RAMPS.navy[1] }
+
 interface Expression {
   eyes?: keyof typeof EYES
   mouth?: keyof typeof MOUTHS
@@ -53,12 +61,12 @@ interface Expression {
 /** A mood overrides only the features that it names, so the personality shows through. */
 const EXPRESSIONS: Record<Mood | 'asleep', Expression> = {
   content: {},
-  thriving: { mouth: 'laugh' },
+  thriving: { mouth: 'laugh', mark: 'sparkle' },
   blooming: { eyes: 'smiling', mouth: 'laugh', mark: 'sparkle' },
   thirsty: { eyes: 'tired', mouth: 'panting', mark: 'sweat', isUnwell: true },
   overwatered: { eyes: 'teary', mouth: 'wavy', mark: 'tears', isUnwell: true },
   dryAir: { mouth: 'flat', mark: 'sweat', isUnwell: true },
-  hungry: { eyes: 'wide', mouth: 'drooling', isUnwell: true },
+  hungry: { eyes: 'open', mouth: 'drooling', isUnwell: true },
   overfed: { eyes: 'squeezed', mouth: 'puffed', mark: 'queasy', isUnwell: true },
   dusty: { eyes: 'squeezed', mouth: 'gasp', mark: 'smudge', isUnwell: true },
   lowLight: { mouth: 'frown', isUnwell: true },
@@ -73,27 +81,27 @@ const EXPRESSIONS: Record<Mood | 'asleep', Expression> = {
 interface Features {
   eyes: keyof typeof EYES
   mouth: keyof typeof MOUTHS
-  /** The left brow or lashes, starting one column left of and two rows above the eye. */
+  /** The left brow, starting one column left of and three rows above the eye. */
   brow: string[]
   cheek: string[]
 }
 
-const WORRIED_BROW = ['...kk', '.kk..']
+const WORRIED_BROW = ['...k', '.kk.']
 const FEATURES: Record<Personality, Features> = {
-  cheerful: { eyes: 'open', mouth: 'smile', brow: [''], cheek: ['ccc'] },
-  dramatic: { eyes: 'wide', mouth: 'wideSmile', brow: ['', '', 'k', 'k'], cheek: ['cc.'] },
-  shy: { eyes: 'small', mouth: 'tiny', brow: [''], cheek: ['cccc', 'cccc'] },
-  grumpy: { eyes: 'open', mouth: 'smirk', brow: ['', '.kk..', '...kk'], cheek: [''] },
+  cheerful: { eyes: 'open', mouth: 'grin', brow: [''], cheek: ['ccc'] },
+  dramatic: { eyes: 'open', mouth: 'smile', brow: ['..kk', '.k', '', '', 'k'], cheek: ['cc'] },
+  shy: { eyes: 'small', mouth: 'smile', brow: [''], cheek: ['cccc', 'cccc'] },
+  grumpy: { eyes: 'hooded', mouth: 'smirk', brow: ['', '.kk..', '...kk'], cheek: [''] },
 }
 
 function renderFace(
   personality: Personality,
   expression: Expression,
   isBlinking: boolean,
-  inkColor: Color,
+  ink: Ink,
 ): PixelCanvas {
   const palette = {
-    k: inkColor,
+    k: ink.line,
     w: RAMPS.cream[4],
     r: '#f0607a',
     c: '#f2607aaa',
@@ -104,14 +112,10 @@ function renderFace(
   const createPart = (rows: readonly string[]): PixelCanvas => PixelCanvas.fromGrid(rows, palette)
   const features = FEATURES[personality]
   const eyeName = isBlinking ? 'closed' : (expression.eyes ?? features.eyes)
-  const eye = createPart(EYES[eyeName])
+  const eye = PixelCanvas.fromGrid(EYES[eyeName], { ...palette, w: ink.highlight })
   const half = new PixelCanvas(FACE_RECT.width, FACE_RECT.height)
   const hasWorriedBrow = expression.isUnwell && personality !== 'grumpy'
-  half.drawCanvas(
-    createPart(hasWorriedBrow ? WORRIED_BROW : features.brow),
-    2,
-    hasWorriedBrow ? 0 : 1,
-  )
+  half.drawCanvas(createPart(hasWorriedBrow ? WORRIED_BROW : features.brow), 2, 0)
   if (!expression.isUnwell || personality === 'shy')
     half.drawCanvas(createPart(features.cheek), 1, 7)
   const face = half.createMirrored().drawCanvas(half).drawCanvas(eye, 3, 3)
@@ -122,13 +126,13 @@ function renderFace(
   return face.drawCanvas(createPart(rows), x, y)
 }
 
-export function renderFaceSheet(inkColor: Color): PixelCanvas {
+export function renderFaceSheet(ink: Ink): PixelCanvas {
   const sheet = new PixelCanvas(FACE_SHEET.width, FACE_SHEET.height)
   for (const personality of PERSONALITIES) {
     for (const row of FACE_ROWS) {
       for (const isBlinking of [false, true]) {
         const { x, y } = getFaceCell(personality, row, isBlinking)
-        sheet.drawCanvas(renderFace(personality, EXPRESSIONS[row], isBlinking, inkColor), x, y)
+        sheet.drawCanvas(renderFace(personality, EXPRESSIONS[row], isBlinking, ink), x, y)
       }
     }
   }

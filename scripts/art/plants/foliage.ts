@@ -47,7 +47,7 @@ export function getDroopedPoint([x, y]: Point, droop: number): Point {
 
 /** Turns `angle` towards straight down on its own side. */
 export function getDroopedAngle(angle: number, droop: number): number {
-  return interpolate(angle, angle < 0 ? -170 : 170, Math.min(1, droop * 1.05))
+  return interpolate(angle, angle < 0 ? -160 : 160, droop)
 }
 
 /** Returns the offset that keeps outlined `points` inside the frame and off the face. */

@@ -1,9 +1,8 @@
 import { BITMAP_SCALE } from '../../../src/graphics/plant/geometry'
 import { type AssetTree, writeAssetModule, writeModule, writePng } from '../lib/output'
-import { RAMPS } from '../lib/palette'
 import type { PixelCanvas } from '../lib/pixel-canvas'
 import { findAnchors } from './anchors'
-import { renderFaceSheet } from './faces'
+import { DARK_INK, LIGHT_INK, renderFaceSheet } from './faces'
 import { renderOverlaySheet } from './overlays'
 import { renderPot } from './pot-body'
 import { POT_DESIGNS } from './pots'
@@ -41,8 +40,8 @@ export function generatePlants(): void {
     FOLIAGE_IMAGES: foliageImages,
     POT_IMAGES: Object.fromEntries(potImages),
     SHEET_IMAGES: {
-      darkFaces: writeSheet('dark-faces', renderFaceSheet('#3a2228')),
-      lightFaces: writeSheet('light-faces', renderFaceSheet(RAMPS.gold[4])),
+      darkFaces: writeSheet('dark-faces', renderFaceSheet(DARK_INK)),
+      lightFaces: writeSheet('light-faces', renderFaceSheet(LIGHT_INK)),
       overlays: writeSheet('overlays', renderOverlaySheet()),
     },
   })

@@ -13,7 +13,7 @@ export interface Leaf {
 }
 
 /** A pixel in leaf space, in pixels: `along` the spine and `across` it (positive is clockwise). */
-export interface LeafCoordinate {
+interface LeafCoordinate {
   x: number
   y: number
   along: number
@@ -24,7 +24,7 @@ export interface LeafCoordinate {
   isLit: boolean
 }
 
-export interface LeafPixel extends LeafCoordinate {
+interface LeafPixel extends LeafCoordinate {
   tone: number
   isEdge: boolean
   isVein: boolean
@@ -40,6 +40,19 @@ export interface LeafStyle {
   getColor?: (pixel: LeafPixel, leaf: Leaf) => Color | undefined
 }
 
+interface SpineSample {
+  point: Point
+  angle: number
+  along: number
+}
+
+interface NearestSample {
+  x: number
+  y: number
+  distance: number
+  sample: SpineSample
+}
+
 const SPINE_STEP = 0.25
 
 /** Returns a half-width profile. `skew` below 1 moves the widest point towards the base. */
@@ -53,10 +66,10 @@ export function createProfile(
 
 /** The notch between the two lobes of a heart-shaped leaf. */
 export function isInNotch({ ratio, across }: LeafCoordinate, { length }: Leaf): boolean {
-  return ratio < 0.15 - (Math.abs(across) / length) * 0.9
+  return ratio < 0.19 - (Math.abs(across) / length) * 0.85
 }
 
-export function traceSpine(leaf: Leaf): { point: Point; angle: number; along: number }[] {
+export function traceSpine(leaf: Leaf): SpineSample[] {
   const spine = []
   let point = leaf.base
   for (let along = 0; along <= leaf.length; along += SPINE_STEP) {
@@ -67,35 +80,40 @@ export function traceSpine(leaf: Leaf): { point: Point; angle: number; along: nu
   return spine
 }
 
-/** Returns the blade's pixels, including those outside the frame. */
-export function rasterizeLeaf(leaf: Leaf, style: LeafStyle): LeafCoordinate[] {
-  const spine = traceSpine(leaf)
-  const coordinates: LeafCoordinate[] = []
-  const [baseX, baseY] = leaf.base
-  const reach = leaf.length + 2
-  for (let y = Math.floor(baseY - reach); y <= baseY + reach; y++) {
-    for (let x = Math.floor(baseX - reach); x <= baseX + reach; x++) {
-      const getDistance = ([pointX, pointY]: Point): number => (pointX - x) ** 2 + (pointY - y) ** 2
-      const {
-        point,
-        angle,
-        along: nearestAlong,
-      } = spine.reduce((best, next) =>
-        getDistance(next.point) < getDistance(best.point) ? next : best,
-      )
-      const [tangentX, tangentY] = movePoint([0, 0], angle, 1)
-      const along = nearestAlong + (x - point[0]) * tangentX + (y - point[1]) * tangentY
-      const across = (y - point[1]) * tangentX - (x - point[0]) * tangentY
-      const ratio = along / leaf.length
-      if (ratio < 0 || ratio > 1) continue
-      if (Math.abs(across) > style.getHalfWidth(ratio, leaf.length)) continue
-      const isMidrib = Math.abs(across) <= Math.max(Math.abs(tangentX), Math.abs(tangentY)) / 2
-      const isLit = across * (tangentY * 0.8 - tangentX) > 0
-      const coordinate = { x, y, along, across, ratio, isMidrib, isLit }
-      if (!style.isCutOut?.(coordinate, leaf)) coordinates.push(coordinate)
+/** Returns each pixel within `reach` of the spine, with its nearest spine sample. */
+function findNearestSamples(leaf: Leaf, reach: number): NearestSample[] {
+  const nearestByPixel = new Map<number, NearestSample>()
+  for (const sample of traceSpine(leaf).filter(({ along }) => Number.isInteger(along))) {
+    const [sampleX, sampleY] = sample.point
+    for (let y = Math.floor(sampleY - reach); y <= sampleY + reach; y++) {
+      for (let x = Math.floor(sampleX - reach); x <= sampleX + reach; x++) {
+        const key = y * PLANT_SIZE * 4 + x
+        const distance = (x - sampleX) ** 2 + (y - sampleY) ** 2
+        if (distance < (nearestByPixel.get(key)?.distance ?? Infinity)) {
+          nearestByPixel.set(key, { x, y, distance, sample })
+        }
+      }
     }
   }
-  return coordinates
+  return [...nearestByPixel.values()]
+}
+
+/** Returns the blade's pixels, including those outside the frame. */
+function rasterizeLeaf(leaf: Leaf, style: LeafStyle): LeafCoordinate[] {
+  const reach = style.getHalfWidth(0.5, leaf.length) + 3
+  return findNearestSamples(leaf, reach).flatMap(({ x, y, sample }) => {
+    const [tangentX, tangentY] = movePoint([0, 0], sample.angle, 1)
+    const [offsetX, offsetY] = [x - sample.point[0], y - sample.point[1]]
+    const along = sample.along + offsetX * tangentX + offsetY * tangentY
+    const across = offsetY * tangentX - offsetX * tangentY
+    const ratio = along / leaf.length
+    if (ratio < 0 || ratio > 1) return []
+    if (Math.abs(across) > style.getHalfWidth(ratio, leaf.length)) return []
+    const isMidrib = Math.abs(across) <= Math.max(Math.abs(tangentX), Math.abs(tangentY)) / 2
+    const isLit = across * (tangentY * 0.8 - tangentX) > 0
+    const coordinate = { x, y, along, across, ratio, isMidrib, isLit }
+    return style.isCutOut?.(coordinate, leaf) ? [] : [coordinate]
+  })
 }
 
 /** Returns `leaf` moved inside the frame and off the face. */
@@ -138,5 +156,6 @@ export function drawLeaf(canvas: PixelCanvas, leaf: Leaf, style: LeafStyle): voi
     }
     blade.setPixel(x, y, style.getColor?.(pixel, leaf) ?? getDefaultColor(pixel, leaf, style.ramp))
   }
-  drawWithShadow(canvas, blade.drawOutline(style.ramp[0]), style.ramp[0])
+  blade.drawOutline(style.ramp[0])
+  drawWithShadow(canvas, blade, style.ramp[0])
 }

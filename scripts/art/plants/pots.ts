@@ -17,7 +17,7 @@ function createDecal(rows: string[], ramp: Ramp): PixelCanvas {
   return PixelCanvas.fromGrid(rows, { ...palette, p: pink[3], w: cream[4] })
 }
 
-const DOT = createDecal(['.ww.', 'wwww', '.ww.'], cream)
+const DOT = createDecal(['.ww.', 'wwww', 'wwww', '.ww.'], cream)
 const SMALL_DOT = createDecal(['ww', 'ww'], cream)
 const STAR = createDecal(['.3.', '343', '.3.'], gold)
 const SPECK = createDecal(['4'], gold)
@@ -35,7 +35,7 @@ const URN_HANDLE = createDecal(
   gold,
 )
 const EAR = createDecal(
-  ['.00.....', '0440....', '04p400..', '04pp440.', '04ppp440', '04444444'],
+  ['.00......', '0440.....', '04p40....', '04pp40...', '04ppp40..', '04pppp400', '044444444'],
   orange,
 )
 const TAIL = createDecal(
@@ -86,7 +86,7 @@ export const POT_DESIGNS: Record<PotId, PotDesign> = {
   'sunny-dots': {
     ramp: gold,
     halfWidths: [13, 13, 13, 13, 13, 13, 12, 12, 12, 12, 12, 11, 11, 11, 10],
-    decals: [[DOT, 20, 47], [DOT, 30, 47], [DOT, 40, 47], [SMALL_DOT, 20, 53], [SMALL_DOT, 42, 53], [DOT, 23, 58], [DOT, 37, 58], [SMALL_DOT, 31, 60]],
+    decals: [[DOT, 20, 47], [DOT, 30, 46], [DOT, 40, 47], [SMALL_DOT, 20, 53], [SMALL_DOT, 42, 53], [DOT, 23, 58], [DOT, 37, 58], [SMALL_DOT, 31, 60]],
   },
   concrete: {
     ramp: STONE,
@@ -127,9 +127,9 @@ export const POT_DESIGNS: Record<PotId, PotDesign> = {
       const isForeheadStripe = y < 50 && [28, 31, 32, 35].includes(x)
       const isWhisker = distance > 10 && (y === 53 || y === 55)
       if (isForeheadStripe || isWhisker) return getShade(orange, tone - 1.5)
-      return y > 54 + distance * 0.55 ? getShade(cream, tone + 0.5) : undefined
+      return Math.hypot(distance / 6.5, (y - 59) / 5.2) < 1 ? getShade(cream, tone + 0.5) : undefined
     },
-    decals: [[EAR, 18, 39], [EAR.createMirrored(), 38, 39], [TAIL, 45, 53]],
+    decals: [[EAR, 18, 39], [EAR.createMirrored(), 37, 39], [TAIL, 45, 53]],
   },
   'night-sky': {
     ramp: navy,
@@ -141,7 +141,7 @@ export const POT_DESIGNS: Record<PotId, PotDesign> = {
     ramp: gold,
     lipRamp: gold,
     halfWidths: [10, 11, 12, 13, 13, 13, 13, 12, 12, 11, 10, 8, 4, 7, 9],
-    getColor: (x, y, tone) => (y === 49 && x % 3 === 0 ? (x % 2 ? red : teal)[2] : getShade(gold, tone)),
-    decals: [[URN_HANDLE, 14, 48], [URN_HANDLE.createMirrored(), 45, 48]],
+    getColor: (x, _y, tone) => getShade(gold, tone + (x === 21 || x === 22 ? 1 : 0)),
+    decals: [[createDecal(['32', '21'], red), 31, 45], [createDecal(['32', '21'], teal), 24, 45], [createDecal(['32', '21'], teal), 38, 45], [URN_HANDLE, 14, 48], [URN_HANDLE.createMirrored(), 45, 48]],
   },
 }

@@ -15,7 +15,7 @@ const STYLE: LeafStyle = {
 
 // biome-ignore format: one row per stage
 const FRONDS: ByStage<RosetteLeaf[]> = [
-  [[-2, -20, 21, -50, 0], [2, 26, 19, 55, 0]],
+  [[-2, -24, 23, -55, 0], [2, 32, 21, 60, 0]],
   [[0, -3, 27, -14, 1], [2, 26, 26, 60, 0.5], [-3, -36, 24, -70, 0], [4, 62, 17, 60, 0]],
   [[0, 2, 34, 14, 1], [-2, -20, 32, -50, 1], [2, 28, 32, 60, 0.5], [-5, -52, 28, -90, 0], [5, 60, 26, 90, 0], [0, -8, 19, -16, 0]],
   [[0, -6, 40, -14, 1.5], [1, 12, 39, 36, 1], [-2, -24, 37, -55, 1], [3, 36, 35, 70, 1], [-4, -46, 33, -90, 0.5], [7, 66, 30, 110, 0], [-7, -70, 29, -110, 0], [1, 14, 24, 36, 0], [-1, -20, 20, -50, 0]],
@@ -30,9 +30,9 @@ const FIDDLEHEAD = PixelCanvas.fromGrid(
     'ohogoogo',
     'ohooggo.',
     'ohgooo..',
-    ...Array.from({ length: 13 }, () => '.oho....'),
+    ...Array.from({ length: 16 }, () => '.oho....'),
   ],
-  { o: RAMPS.lime[1], g: RAMPS.lime[3], h: RAMPS.lime[4] },
+  { o: getShade(RAMPS.lime, 0.5), g: RAMPS.lime[3], h: RAMPS.lime[4] },
 )
 
 function drawFrond(canvas: PixelCanvas, leaf: Leaf): void {
@@ -51,12 +51,12 @@ function drawFrond(canvas: PixelCanvas, leaf: Leaf): void {
   const inner = frond.createScaled(1)
   frond.drawOutline((x, y) => {
     const isUnderside = inner.getPixel(x, y - 1) !== null
-    return getShade(RAMPS.lime, (isUnderside ? 0.5 : 1.5) - leaf.shade / 2)
+    return isUnderside ? RAMPS.lime[0] : getShade(RAMPS.lime, 1 - leaf.shade / 2)
   })
   drawWithShadow(canvas, frond, RAMPS.lime[0])
 }
 
 export function drawBostonFern({ canvas, stage, droop }: Foliage): void {
-  if (stage === 0) canvas.drawCanvas(FIDDLEHEAD, 30, 23)
+  if (stage === 0) canvas.drawCanvas(FIDDLEHEAD, 30, 21)
   for (const leaf of createRosette(FRONDS[stage], droop, STYLE)) drawFrond(canvas, leaf)
 }

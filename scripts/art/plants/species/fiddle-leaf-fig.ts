@@ -4,12 +4,12 @@ import type { PlacedLeaf } from '../arrangements'
 import { type ByStage, type Foliage, getDroopedAngle, getShade } from '../foliage'
 import { createProfile, drawLeaf, fitLeaf, type LeafStyle } from '../leaf'
 
-const getObovateHalfWidth = createProfile(0.37, 1.4, 0.5)
+const getObovateHalfWidth = createProfile(0.36, 1.3, 0.42)
 
 const STYLE: LeafStyle = {
   ramp: RAMPS.green,
   getHalfWidth: (ratio, length) => {
-    const waist = 0.26 * Math.exp(-(((ratio - 0.38) / 0.13) ** 2))
+    const waist = 0.36 * Math.exp(-(((ratio - 0.4) / 0.12) ** 2))
     return getObovateHalfWidth(ratio, length) * (1 - waist)
   },
   veins: { spacing: 4, angle: 50 },
@@ -21,10 +21,10 @@ const STYLE: LeafStyle = {
 
 // biome-ignore format: one row per stage
 const LEAVES: ByStage<PlacedLeaf[]> = [
-  [[32, 34, 40, 16, 0], [31, 36, -50, 14, 0]],
+  [[32, 33, 45, 17, 0], [30, 36, -45, 15, 0]],
   [[32, 28, 0, 16, 0.5], [33, 32, 65, 16, 0], [30, 34, -65, 16, 0]],
   [[32, 21, 0, 16, 0.5], [30, 24, -50, 17, 0.5], [33, 25, 55, 17, 0], [30, 32, -90, 16, 0], [33, 33, 95, 16, 0]],
-  [[31, 17, -20, 16, 1], [33, 18, 35, 17, 0.5], [29, 21, -62, 19, 0.5], [34, 24, 72, 20, 0.5], [29, 29, -98, 19, 0], [34, 31, 112, 17, 0], [32, 27, 0, 16, 0]],
+  [[31, 17, 0, 16, 0.5], [34, 19, 50, 19, 0.5], [29, 20, -52, 19, 0.5], [34, 27, 88, 21, 0], [29, 29, -92, 21, 0], [32, 29, 12, 15, 0]],
 ]
 
 export function drawFiddleLeafFig({ canvas, stage, droop }: Foliage): void {
@@ -34,10 +34,11 @@ export function drawFiddleLeafFig({ canvas, stage, droop }: Foliage): void {
     const x = 32 - trunkTones.length / 2 + index
     canvas.drawLine(x, topY, x, SOIL_Y, RAMPS.wood[tone])
   })
-  const leaves = droop === 0 ? LEAVES[stage] : LEAVES[stage].slice(0, 6).reverse()
+  // A stressed fig drops its lower leaves.
+  const leaves = droop === 0 ? LEAVES[stage] : LEAVES[stage].slice(0, droop < 1 ? 6 : 5).reverse()
   for (const [x, y, angle, length, shade] of leaves) {
     const leaf = {
-      angle: getDroopedAngle(angle, droop * 0.6),
+      angle: getDroopedAngle(angle, droop * 0.45),
       length: length * (1 - 0.12 * droop),
       bend: (angle < 0 ? -45 : 45) * droop,
       shade,

@@ -1,44 +1,43 @@
 import { RAMPS } from '../../lib/palette'
 import { drawStalkedLeaves, type PlacedLeaf } from '../arrangements'
 import type { ByStage, Foliage } from '../foliage'
-import { createProfile, isInNotch, type Leaf, type LeafCoordinate, type LeafStyle } from '../leaf'
+import { createProfile, isInNotch, type LeafStyle } from '../leaf'
+import { drawSplitLeaf, type SplitLeaf } from '../split-leaf'
 import { drawStem, traceCurve } from '../stem'
 
-/** Shorter blades are juvenile and have no slits. */
-const MIN_SLIT_LENGTH = 17
-const SLIT_SPACING = 6.4
-
-function isInSlit({ along, across }: LeafCoordinate, { length }: Leaf): boolean {
-  if (length < MIN_SLIT_LENGTH) return false
-  const distance = Math.abs(across)
-  const position = along - distance * (along / length - 0.25) * 1.1 - length * 0.2
-  if (position < 0 || position > length * 0.6) return false
-  return position % SLIT_SPACING < 2.5 && distance > 3.4
-}
-
-const STYLE: LeafStyle = {
+const JUVENILE_STYLE: LeafStyle = {
   ramp: RAMPS.deepGreen,
-  getHalfWidth: createProfile(0.47, 0.62, 0.62),
-  isCutOut: (coordinate, leaf) => isInNotch(coordinate, leaf) || isInSlit(coordinate, leaf),
+  getHalfWidth: createProfile(0.46, 0.62, 0.72),
+  isCutOut: isInNotch,
+  veins: { spacing: 4, angle: 45 },
 }
 
 // biome-ignore format: one row per stage
-const LEAVES: ByStage<PlacedLeaf[]> = [
-  [[35, 31, 40, 15, 0], [27, 35, -60, 12, 0]],
-  [[34, 29, 25, 20, 0], [25, 32, -65, 14, 0], [39, 38, 90, 11, 0]],
-  [[36, 24, 45, 23, 0.5], [26, 26, -55, 21, 0], [39, 36, 100, 14, 0], [27, 38, -90, 11, 0]],
-  [[32, 22, 0, 22, 0.5], [24, 28, -90, 23, 0], [40, 29, 90, 23, 0], [31, 33, 170, 12, 0]],
+const JUVENILE_LEAVES: ByStage<PlacedLeaf[]> = [
+  [[35, 31, 45, 16, -0.25], [27, 34, -45, 14, -0.25]],
+  [[25, 31, -45, 15, 0], [39, 38, 90, 12, 0]],
+  [[41, 36, 135, 14, 0], [24, 37, -90, 13, 0]],
+  [[32, 29, 180, 13, 0]],
+]
+
+// biome-ignore format: one row per stage
+const SPLIT_LEAVES: ByStage<SplitLeaf[]> = [
+  [],
+  [[38, 26, 'medium', -1, 0]],
+  [[24, 23, 'medium', -1, 0.5], [40, 22, 'large', -1, 0]],
+  [[23, 17, 'medium', -1, 0.5], [39, 19, 'large', -1, 0], [16, 32, 'medium', 1, 0], [48, 34, 'medium', 1, 0.5]],
 ]
 
 export function drawMonstera(foliage: Foliage): void {
   if (foliage.stage === 3) {
     const aerialRoot = traceCurve([
-      [35, 40],
-      [54, 38],
-      [44, 54],
+      [36, 42],
+      [50, 42],
+      [44, 56],
       [52, 61],
     ])
     drawStem(foliage.canvas, aerialRoot, RAMPS.wood[3], RAMPS.wood[1])
   }
-  drawStalkedLeaves(foliage, LEAVES[foliage.stage], STYLE)
+  for (const leaf of SPLIT_LEAVES[foliage.stage]) drawSplitLeaf(foliage, leaf)
+  drawStalkedLeaves(foliage, JUVENILE_LEAVES[foliage.stage], JUVENILE_STYLE)
 }

@@ -22,9 +22,9 @@ const LEAVES: ByStage<RosetteLeaf[]> = [
 
 // biome-ignore format: one row per root
 const AERIAL_ROOTS: Point[][] = [
-  [[35, 43], [48, 40], [44, 50], [49, 53]],
-  [[28, 43], [14, 42], [21, 52], [14, 57]],
-  [[37, 43], [56, 44], [48, 55], [55, 60]],
+  [[35, 43], [50, 39], [45, 49], [50, 52]],
+  [[28, 43], [10, 41], [18, 52], [12, 57]],
+  [[37, 42], [60, 41], [51, 54], [57, 59]],
 ]
 
 // biome-ignore format: one row per stage
@@ -32,7 +32,7 @@ const SPIKES: ByStage<Point[]> = [
   [[31, 42], [29, 22], [38, 23]],
   [[31, 42], [27, 14], [41, 18]],
   [[30, 42], [24, 8], [36, 7], [47, 15]],
-  [[29, 42], [18, 4], [36, -2], [55, 16]],
+  [[29, 42], [12, 2], [44, -5], [58, 19]],
 ]
 
 const FLOWER_PALETTE = {
@@ -63,6 +63,9 @@ const FLOWER = PixelCanvas.fromGrid(
 
 const BUD = PixelCanvas.fromGrid(['.ogo.', 'owppo', 'owpmo', 'opmmo', '.ooo.'], FLOWER_PALETTE)
 
+// biome-ignore format: coordinate pairs
+const FLOWER_POINTS: Point[] = [[51, 14], [41, 7], [29, 7], [20, 14], [29, 20]]
+
 export function drawMothOrchid({ canvas, stage, droop, isBlooming }: Foliage): void {
   const spike = traceCurve(
     SPIKES[stage].map(([x, y], index, curve): Point => {
@@ -73,15 +76,19 @@ export function drawMothOrchid({ canvas, stage, droop, isBlooming }: Foliage): v
   drawStem(canvas, spike, RAMPS.lime[2], RAMPS.lime[0])
   for (const root of AERIAL_ROOTS.slice(0, Math.max(1, stage))) {
     const pixels = traceCurve(root)
-    drawStem(canvas, pixels, '#cfdcc8', '#6f8a76')
-    drawStem(canvas, pixels.slice(-2), RAMPS.lime[3], RAMPS.lime[1])
+    const rootCanvas = new PixelCanvas(canvas.width, canvas.height)
+    pixels.forEach(([x, y], index) => {
+      rootCanvas.setPixel(x, y, index < pixels.length - 2 ? '#d3dfcc' : RAMPS.lime[3])
+    })
+    canvas.drawCanvas(rootCanvas.drawOutline('#587563'))
   }
   for (const leaf of createRosette(LEAVES[stage], droop * 0.7, STYLE)) drawLeaf(canvas, leaf, STYLE)
-  const budCount = isBlooming ? 6 : stage + 1 + Math.floor(stage / 2)
+  const budCount = isBlooming ? 1 : stage + 1 + Math.floor(stage / 2)
   for (let index = 0; index < budCount; index++) {
-    const [x, y] = spike.at(-1 - index * (isBlooming ? 8 : 6)) ?? [0, 0]
-    const isOpen = isBlooming && index > 0
-    const offsetY = index % 2 ? (isOpen ? 4 : -2) : isOpen ? -2 : 2
-    drawCentered(canvas, isOpen ? FLOWER : BUD, [x, y + offsetY])
+    const [x, y] = spike.at(-1 - index * 6) ?? [0, 0]
+    drawCentered(canvas, BUD, [x, y + (index % 2 ? -2 : 2)])
   }
+  if (!isBlooming) return
+  for (const [x, y] of FLOWER_POINTS)
+    drawCentered(canvas, FLOWER, [x, y + (droop * (x - 14)) / 2.6])
 }

@@ -8,6 +8,7 @@ import {
   type Foliage,
   getDroopedPoint,
   getShade,
+  movePoint,
   type Point,
 } from '../foliage'
 import { drawStem, traceCurve } from '../stem'
@@ -36,14 +37,21 @@ function drawDisc({ canvas, droop }: Foliage, [x, y, radius, shade]: Disc): void
   const radiusX = (radius + 0.45) * (1 - 0.35 * droop)
   disc.fillEllipse(x, y, radiusX, radius + 0.45, (column, row) => {
     const [offsetX, offsetY] = [(column - x) / radiusX, (row - y) / (radius + 0.45)]
-    const litDistance = Math.hypot(offsetX + 0.25, offsetY + 0.3)
-    const isGloss = Math.hypot(offsetX, offsetY) > 0.68 && offsetX < -0.1 && offsetY < -0.25
-    if (isGloss) return getShade(ramp, 4 - shade)
-    return getShade(ramp, (litDistance > 1.08 ? 2 : litDistance > 0.8 ? 2.5 : 3) - shade)
+    const isRim = Math.hypot(offsetX, offsetY) > 1 - 1.1 / radius
+    if (isRim)
+      return getShade(
+        ramp,
+        (offsetX + offsetY < -0.3 ? 4 : offsetX + offsetY < 0.3 ? 3 : 2) - shade,
+      )
+    return getShade(ramp, 2.5 - shade)
   })
-  const dotY = y - (radius > 3 ? 2 : 1)
-  if (radius > 3) disc.fillEllipse(x, dotY, 1, 1, getShade(ramp, 3.5 - shade))
-  disc.setPixel(x, dotY, '#f6f9d8')
+  const dot: Point = [x, y - 1]
+  for (const angle of radius > 4 ? [45, 135, 225, 315, 180] : []) {
+    const tip = movePoint(dot, angle, (radius - 2) * (1 - 0.3 * droop) + (angle === 180 ? 1 : 0))
+    disc.drawLine(...dot, ...tip, getShade(ramp, 3 - shade))
+  }
+  if (radius > 3) disc.fillEllipse(...dot, 1, 1, getShade(ramp, 3.5 - shade))
+  disc.setPixel(...dot, '#f6f9d8')
   drawWithShadow(canvas, disc.drawOutline(ramp[0]), ramp[0])
 }
 

@@ -6,22 +6,23 @@ import { drawStem, traceCurve } from '../stem'
 
 const STYLE: LeafStyle = {
   ramp: RAMPS.green,
-  getHalfWidth: createProfile(0.42, 0.55, 0.8),
+  getHalfWidth: createProfile(0.44, 0.56, 0.85),
   isCutOut: isInNotch,
   getColor: ({ along, across, tone, isMidrib, ratio }, { base, shade }) => {
-    if (isMidrib && ratio < 0.8) return getShade(RAMPS.green, 1.5 - shade / 2)
-    const streak = Math.sin((along - Math.abs(across)) * 1.15 + base[0] + Math.sign(across) * 1.3)
-    if (streak < 0.55 || Math.abs(across) < 1.2) return undefined
-    return mixColors(getShade(RAMPS.green, tone), RAMPS.gold[4], 0.8 - shade * 0.4)
+    if (isMidrib && ratio < 0.8) return getShade(RAMPS.green, 2 - shade)
+    const streak = Math.sin((along - Math.abs(across)) * 0.95 + base[0] + Math.sign(across) * 1.3)
+    const green = getShade(RAMPS.green, tone + 0.25)
+    if (streak < 0.45 || Math.abs(across) < 1.2) return green
+    return mixColors(green, '#fbee86', (streak > 0.75 ? 0.9 : 0.45) - shade * 0.3)
   },
 }
 
 // biome-ignore format: one row per stage
 const CROWN_LEAVES: ByStage<PlacedLeaf[]> = [
-  [[36, 33, 50, 14, 0], [28, 34, -55, 13, 0]],
-  [[31, 27, -10, 13, 0.5], [38, 32, 60, 13, 0.5], [26, 34, -70, 13, 0], [33, 37, 30, 9, 0]],
-  [[29, 23, -25, 13, 1], [38, 26, 45, 13, 0.5], [23, 30, -70, 13, 0.5], [42, 34, 95, 12, 0.5], [31, 28, 165, 12, 0], [25, 37, -110, 11, 0]],
-  [[31, 18, -10, 13, 1], [40, 22, 45, 13, 1], [22, 23, -55, 13, 0.5], [44, 30, 90, 13, 0.5], [19, 32, -95, 13, 0.5], [32, 22, 130, 13, 0], [29, 27, -135, 13, 0], [37, 34, 135, 12, 0], [27, 36, -130, 11, 0]],
+  [[33, 29, 10, 11, 0.5], [37, 35, 70, 14, 0], [27, 34, -55, 15, 0]],
+  [[32, 28, 0, 13, 0.5], [38, 32, 55, 13, 0.5], [25, 33, -65, 14, 0], [31, 33, 180, 12, 0]],
+  [[29, 26, -35, 13, 0.5], [37, 27, 45, 13, 0.5], [21, 32, -100, 13, 0.5], [43, 33, 100, 13, 0.5], [35, 31, 145, 13, 0], [27, 33, -150, 13, 0]],
+  [[29, 20, -30, 13, 1], [38, 21, 45, 13, 0.5], [20, 25, -75, 13, 0.5], [45, 27, 95, 14, 0.5], [16, 33, -115, 13, 0.5], [30, 21, 180, 14, 0], [39, 31, 135, 14, 0], [24, 31, -145, 14, 0], [32, 35, 180, 11, 0]],
 ]
 
 interface Vine {
@@ -32,14 +33,14 @@ interface Vine {
 // biome-ignore format: one row per vine
 const VINES: ByStage<Vine[]> = [
   [],
-  [{ curve: [[36, 43], [47, 34], [48, 48]], leaves: [[48, 45, 155, 10, 0]] }],
+  [{ curve: [[36, 43], [49, 35], [50, 48]], leaves: [[50, 46, 170, 11, 0]] }],
   [
-    { curve: [[27, 43], [14, 35], [15, 50]], leaves: [[16, 45, -150, 10, 0]] },
-    { curve: [[36, 43], [50, 33], [48, 54]], leaves: [[48, 53, 170, 8, 0.5], [48, 43, 125, 11, 0]] },
+    { curve: [[27, 43], [12, 36], [13, 50]], leaves: [[13, 47, -170, 11, 0]] },
+    { curve: [[36, 43], [53, 36], [48, 54]], leaves: [[49, 53, 180, 9, 0], [52, 43, 125, 10, 0]] },
   ],
   [
-    { curve: [[27, 43], [12, 33], [16, 52], [13, 57]], leaves: [[13, 55, -110, 9, 0.5], [15, 49, 165, 9, 0], [15, 43, -115, 11, 0]] },
-    { curve: [[36, 43], [52, 33], [47, 52], [52, 58]], leaves: [[52, 57, 95, 9, 0], [48, 50, -175, 9, 0.5], [49, 43, 120, 11, 0]] },
+    { curve: [[27, 43], [10, 36], [15, 52], [14, 55]], leaves: [[15, 53, 180, 9, 0], [11, 45, -135, 11, 0]] },
+    { curve: [[36, 43], [56, 32], [54, 48], [54, 55]], leaves: [[55, 53, 160, 9, 0], [55, 39, 135, 10, 0.5], [47, 44, 180, 11, 0]] },
   ],
 ]
 

@@ -7,68 +7,71 @@ import {
   type Foliage,
   getShade,
   interpolate,
+  movePoint,
   type Point,
 } from '../foliage'
 import { drawStem, traceCurve } from '../stem'
 
-const BEAD_ROWS = ['..oo..', '.ohlo.', 'ohwlmo', 'ollmmo', '.ommo.', '..oo..']
-const ROUND_BEAD_ROWS = ['.oooo.', 'olhllo', 'ohwlmo', 'ollmmo', 'ommmdo', '.oooo.']
-const SMALL_BEAD_ROWS = ['.ooo.', 'owllo', 'ollmo', 'ommdo', '.ooo.']
+const BEAD_ROWS = {
+  large: ['..ooo..', '.ohllo.', 'ohwllmo', 'ollllmo', 'olllmdo', '.ommdo.', '..ooo..'],
+  medium: ['..oo..', '.ohlo.', 'ohwlmo', 'ollmdo', '.omdo.', '..oo..'],
+  small: ['.ooo.', 'owllo', 'ollmo', 'ommdo', '.ooo.'],
+  shriveled: ['.oo.', 'olmo', 'omdo', '.oo.'],
+}
 
-/** Beads per row of the mound, bottom row first. */
-const MOUND_ROWS: ByStage<number[]> = [
-  [4, 3],
-  [5, 4, 1],
-  [5, 6, 5, 2],
-  [5, 6, 7, 6, 3],
+/** Beads in each concentric arc of the mound, innermost first. */
+const MOUND_ARCS: ByStage<number[]> = [
+  [1, 4],
+  [1, 4, 6],
+  [1, 4, 6, 5],
+  [1, 4, 6, 8],
 ]
 
 // biome-ignore format: one row per strand
 const STRANDS: ByStage<Point[][]> = [
   [
-    [[30, 38], [30, 22], [21, 24]],
-    [[34, 38], [35, 27], [43, 28]],
-    [[38, 42], [47, 38], [47, 51]],
+    [[31, 38], [29, 22], [39, 24]],
+    [[26, 42], [17, 38], [17, 49]],
+    [[38, 42], [47, 38], [47, 55]],
   ],
   [
-    [[32, 36], [33, 22], [42, 23]],
-    [[24, 40], [14, 36], [15, 53]],
-    [[40, 40], [50, 36], [48, 59]],
+    [[31, 34], [30, 19], [40, 21]],
+    [[24, 39], [14, 36], [15, 55]],
+    [[40, 39], [50, 36], [48, 59]],
   ],
   [
-    [[30, 32], [29, 17], [20, 20]],
-    [[22, 35], [8, 32], [11, 54]],
-    [[42, 35], [55, 32], [53, 59]],
-    [[24, 41], [16, 40], [17, 60]],
-    [[40, 41], [47, 40], [46, 54]],
+    [[24, 33], [8, 31], [10, 53]],
+    [[40, 33], [55, 31], [53, 59]],
+    [[24, 40], [16, 39], [17, 59]],
+    [[40, 40], [47, 39], [47, 54]],
   ],
   [
-    [[34, 28], [35, 11], [45, 14]],
-    [[24, 28], [2, 22], [5, 54]],
-    [[40, 28], [62, 22], [58, 59]],
-    [[22, 35], [9, 33], [11, 60]],
-    [[42, 35], [54, 33], [52, 55]],
-    [[24, 41], [17, 40], [18, 56]],
-    [[40, 41], [46, 40], [46, 60]],
+    [[30, 30], [27, 10], [40, 15]],
+    [[26, 30], [3, 22], [5, 52]],
+    [[38, 30], [61, 22], [58, 59]],
+    [[22, 34], [9, 32], [11, 59]],
+    [[42, 34], [54, 32], [52, 54]],
+    [[24, 40], [17, 39], [17, 55]],
+    [[40, 40], [46, 39], [46, 59]],
   ],
 ]
 
 const POMPOM = PixelCanvas.fromGrid(
   [
-    '.y..y..y.',
-    '..r.r.r..',
-    '..ooroo..',
-    '.owwwwwo.',
-    'owwwwwwso',
-    'owwwwwsso',
-    '.owswsso.',
+    '..y.y.y..',
+    '..ororo..',
+    '.owrwrwo.',
+    'owwwywwso',
+    'owswwwsso',
+    'owwwswsso',
+    '.owsssso.',
     '..ooooo..',
   ],
   { o: RAMPS.cream[1], w: RAMPS.cream[4], s: RAMPS.pink[4], r: RAMPS.pink[1], y: RAMPS.gold[2] },
 )
 
 // biome-ignore format: coordinate pairs
-const POMPOM_POINTS: Point[] = [[14, 16], [26, 11], [52, 18], [36, 27]]
+const POMPOM_POINTS: Point[] = [[11, 18], [21, 11], [47, 11], [54, 20]]
 
 function createBead(rows: string[], shade: number): PixelCanvas {
   const getColor = (tone: number): string => getShade(RAMPS.green, tone - shade)
@@ -84,8 +87,8 @@ function createBead(rows: string[], shade: number): PixelCanvas {
 
 export function drawStringOfPearls({ canvas, stage, droop, isBlooming }: Foliage): void {
   // Beads shrivel instead of hanging lower.
-  const moundRows = droop === 0 ? ROUND_BEAD_ROWS : BEAD_ROWS
-  const strandRows = droop === 1 ? ['.oo.', 'olmo', 'omdo', '.oo.'] : SMALL_BEAD_ROWS
+  const moundRows = droop === 0 ? BEAD_ROWS.large : BEAD_ROWS.medium
+  const strandRows = droop === 0 ? BEAD_ROWS.medium : BEAD_ROWS[droop < 1 ? 'small' : 'shriveled']
   const flattenPoint = ([x, y]: Point): Point => [x, y < 42 ? interpolate(y, 42, droop * 0.5) : y]
   for (const curve of STRANDS[stage]) {
     const strand = traceCurve(curve.map(flattenPoint)).reverse()
@@ -108,11 +111,12 @@ export function drawStringOfPearls({ canvas, stage, droop, isBlooming }: Foliage
       RAMPS.lime[1],
     )
   }
-  for (const [row, beadCount] of [...MOUND_ROWS[stage].entries()].reverse()) {
+  for (const [arc, beadCount] of [...MOUND_ARCS[stage].entries()].reverse()) {
     for (let index = 0; index < beadCount; index++) {
-      const x = CENTER_X + (index - (beadCount - 1) / 2) * 5
-      const bead = createBead(moundRows, (index + row) % 3 === 2 ? 0.5 : 0)
-      drawCentered(canvas, bead, flattenPoint([x, 42 - row * 4 - (index % 2)]))
+      const angle = ((index + 0.5) / beadCount - 0.5) * (200 - arc * 14)
+      const [offsetX, offsetY] = movePoint([0, 0], angle, arc * 4.2 + (arc > 0 ? 1.8 : 0))
+      const bead = createBead(moundRows, (index + arc) % 3 === 2 ? 0.5 : 0)
+      drawCentered(canvas, bead, flattenPoint([CENTER_X + offsetX, 42 + offsetY]))
     }
   }
   for (const point of pompomPoints) drawCentered(canvas, POMPOM, point)
