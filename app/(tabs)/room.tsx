@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/root/NotFoundScreen'
+export { RoomScreen as default } from '@/screens/room/RoomScreen'

@@ -1,6 +1,7 @@
 import type { GameState } from '@/domain/game-state'
 import { createEmptyShelf } from './empty-shelf'
 import { createFreshInstall } from './fresh-install'
+import { createNibbled } from './nibbled'
 import { createOneSeedling } from './one-seedling'
 import { createShowcase } from './showcase'
 import { createThousandPlants } from './thousand-plants'
@@ -12,6 +13,7 @@ export const SCENARIOS = {
   'one-seedling': createOneSeedling,
   showcase: createShowcase,
   trouble: createTrouble,
+  nibbled: createNibbled,
   'thousand-plants': createThousandPlants,
 } satisfies Record<string, (now: number) => GameState>
 

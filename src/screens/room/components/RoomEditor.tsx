@@ -1,0 +1,109 @@
+import {
+  type ComponentRef,
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { useBottomInset } from '@/components/ui/bottom-inset'
+import { getRoomViewport } from '@/graphics/room/room-geometry'
+import { ROOM_HEIGHT } from '@/graphics/room/room-layout'
+import { useGame } from '@/store/game-context'
+import { getCompatibleSlotIds } from '../room-item'
+import { type DropZone, getSlotRect } from '../slot-targets'
+import type { Selection } from '../use-selection'
+import { DragPreview } from './DragPreview'
+import { EmptyRoomCard } from './EmptyRoomCard'
+import { PetNotice } from './PetNotice'
+import { RoomStage } from './RoomStage'
+import { type RoomModal, RoomToolbar } from './RoomToolbar'
+import { SelectionPanel } from './SelectionPanel'
+import { Tray } from './Tray'
+
+/** Points that the scene leaves free, so that the toolbar is visible without scrolling. */
+const TOOLBAR_HEIGHT = 52
+
+interface RoomEditorProps {
+  selection: Selection
+  onOpenModal(modal: RoomModal): void
+  onChangePot(plantId: string): void
+}
+
+/** Lays out the scene, the toolbar, the tray and the selection's panel, and measures drop zones. */
+export function RoomEditor({ selection, onOpenModal, onChangePot }: RoomEditorProps): ReactElement {
+  const windowSize = useWindowDimensions()
+  const [size, setSize] = useState({ width: windowSize.width, height: windowSize.height })
+  const [panelHeight, setPanelHeight] = useState(0)
+  const [stageBottom, setStageBottom] = useState(0)
+  const bottomInset = useBottomInset()
+  const windowSide = useGame((game) => game.room.windowSide)
+  const stageRef = useRef<ComponentRef<typeof View>>(null)
+  const panelRef = useRef<ComponentRef<typeof View>>(null)
+  const { item, isDragging, dragValues } = selection
+  const viewport = getRoomViewport(
+    size.width,
+    Math.max(ROOM_HEIGHT, size.height - bottomInset - TOOLBAR_HEIGHT),
+  )
+
+  const measureDropZones = useEffectEvent(() => {
+    if (!item) return
+    stageRef.current?.measure((_x, _y, _width, _height, stageX, stageY) => {
+      const slotZones = getCompatibleSlotIds(item).map((target): DropZone => {
+        const rect = getSlotRect(target, windowSide, viewport)
+        return { ...rect, x: stageX + rect.x, y: stageY + rect.y, target }
+      })
+      panelRef.current?.measure((_left, _top, width, _panelHeight, x, y) => {
+        const trayZone: DropZone = { x, y, width, height: windowSize.height - y, target: 'tray' }
+        dragValues.dropZones.set([trayZone, ...slotZones])
+      })
+    })
+  })
+  useEffect(() => {
+    if (isDragging) measureDropZones()
+  }, [isDragging])
+
+  return (
+    <View className="flex-1" onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+      <ScrollView scrollEnabled={!isDragging} alwaysBounceVertical={false}>
+        <View className="gap-3" style={{ paddingBottom: bottomInset }}>
+          <PetNotice onSelectPlant={(id) => selection.selectItem({ kind: 'plant', id })} />
+          <View
+            onLayout={({ nativeEvent: { layout } }) => setStageBottom(layout.y + layout.height)}
+          >
+            <RoomStage ref={stageRef} viewport={viewport} selection={selection} />
+            {!item && <EmptyRoomCard />}
+          </View>
+          {/* It stays mounted while hidden, because a drag from the tray needs its gesture. */}
+          <View
+            aria-hidden={item !== null}
+            collapsable={false}
+            className="gap-3"
+            style={item ? { opacity: 0, pointerEvents: 'none', minHeight: panelHeight } : undefined}
+          >
+            <RoomToolbar onOpen={onOpenModal} />
+            <Tray selection={selection} />
+          </View>
+        </View>
+      </ScrollView>
+      {item && (
+        <View
+          pointerEvents="box-none"
+          className="absolute inset-0 px-3"
+          style={{ paddingBottom: bottomInset }}
+        >
+          {/* The panel sits under the scene, and over its lower edge where the screen is short. */}
+          <View pointerEvents="none" className="mb-3 shrink" style={{ height: stageBottom }} />
+          <View
+            ref={panelRef}
+            onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
+          >
+            <SelectionPanel item={item} selection={selection} onChangePot={onChangePot} />
+          </View>
+        </View>
+      )}
+      {item && isDragging && <DragPreview item={item} pointer={dragValues.pointer} />}
+    </View>
+  )
+}

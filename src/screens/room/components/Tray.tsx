@@ -1,0 +1,45 @@
+import { FlashList } from '@shopify/flash-list'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Text } from '@/components/ui/Text'
+import type { Selection } from '../use-selection'
+import { useTrayItems } from '../use-tray-items'
+import { TrayItem } from './TrayItem'
+
+const LIST_PADDING = { paddingLeft: 20, paddingRight: 12 }
+
+/** The plants and decor that have no slot. While there are none, it explains how to move things. */
+export function Tray({ selection }: { selection: Selection }): ReactElement {
+  const { t } = useTranslation('room')
+  const items = useTrayItems()
+  if (items.length === 0) {
+    return (
+      <Text variant="label" color="muted" className="px-5 text-center">
+        {t('hint')}
+      </Text>
+    )
+  }
+  return (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2 px-6">
+        <Text role="heading" variant="label" weight="bold">
+          {t('tray.title', { total: items.length })}
+        </Text>
+        <Text variant="caption" color="muted">
+          {t('tray.note')}
+        </Text>
+      </View>
+      <FlashList
+        horizontal
+        data={items}
+        keyExtractor={({ kind, id }) => `${kind}:${id}`}
+        getItemType={({ kind }) => kind}
+        renderItem={({ item }) => <TrayItem item={item} selection={selection} />}
+        showsHorizontalScrollIndicator={false}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={LIST_PADDING}
+      />
+    </View>
+  )
+}
