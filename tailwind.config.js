@@ -1,10 +1,5 @@
-const { spacing } = require('tailwindcss/defaultTheme')
 const { COLOR_NAMES } = require('./src/theme/color-names.ts')
 
-const PIXELS_PER_REM = 16
-
-const convertToPixels = (length) =>
-  length.endsWith('rem') ? `${Number.parseFloat(length) * PIXELS_PER_REM}px` : length
 const convertToKebabCase = (name) => name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`)
 
 /** @type {import('tailwindcss').Config} */
@@ -20,10 +15,6 @@ module.exports = {
         COLOR_NAMES.map((name) => [convertToKebabCase(name), `var(--color-${name})`]),
       ),
     },
-    // NativeWind's rem is 14 points on a phone, so every length is in pixels.
-    spacing: Object.fromEntries(
-      Object.entries(spacing).map(([step, length]) => [step, convertToPixels(length)]),
-    ),
     borderRadius: { none: '0px', sm: '8px', md: '16px', row: '24px', card: '32px', full: '9999px' },
     extend: { maxWidth: { dialog: '400px', content: '680px' } },
   },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { Pressable, View } from 'react-native'
+import { Pressable, useWindowDimensions, View } from 'react-native'
 import { LANGUAGES } from '@/content/languages'
 import { resolveLanguage } from '@/domain/language'
 import { updateSettings } from '@/domain/settings'
@@ -10,12 +10,15 @@ import { getFonts } from '@/theme/fonts'
 import { Icon } from './ui/Icon'
 import { Text } from './ui/Text'
 
+const SINGLE_COLUMN_FONT_SCALE = 1.2
+
 /** Applies a choice at once. The device's language comes first. */
 export function LanguagePicker({ onChange }: { onChange?(): void }): ReactElement {
   const dispatch = useDispatch()
   const selectedLanguage = useGame((state) => state.settings.language)
   const deviceLanguage = resolveLanguage(useServices().deviceLocale.getLanguageTags())
   const languages = [...new Set([deviceLanguage, ...LANGUAGES])]
+  const isSingleColumn = useWindowDimensions().fontScale > SINGLE_COLUMN_FONT_SCALE
 
   return (
     <View role="radiogroup" className="flex-row flex-wrap gap-2">
@@ -29,16 +32,16 @@ export function LanguagePicker({ onChange }: { onChange?(): void }): ReactElemen
             aria-checked={isSelected}
             accessibilityLanguage={language}
             onPress={() => dispatch(updateSettings, { language }, onChange)}
-            className={`min-h-14 grow flex-row items-center justify-between gap-1 rounded-row pr-3 pl-4 active:opacity-70 ${language === deviceLanguage ? 'min-w-full' : 'min-w-[48%]'} ${isSelected ? 'bg-primary' : 'bg-card'}`}
+            className={`min-h-14 grow flex-row items-center justify-between rounded-row border-2 pr-2 pl-3.5 active:opacity-70 ${isSingleColumn || language === deviceLanguage ? 'w-full' : 'w-2/5'} ${isSelected ? 'border-primary bg-primary-tint' : 'border-card bg-card'}`}
           >
             <Text
               fonts={getFonts(language)}
-              weight="medium"
-              color={isSelected ? 'onAccent' : 'foreground'}
+              weight={isSelected ? 'bold' : 'medium'}
+              color={isSelected ? 'primary' : 'foreground'}
             >
               {LANGUAGE_NAMES[language]}
             </Text>
-            {isSelected && <Icon name="check" size={18} color="onAccent" />}
+            {isSelected && <Icon name="check-circle" size={20} color="primary" />}
           </Pressable>
         )
       })}

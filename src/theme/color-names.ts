@@ -25,6 +25,8 @@ export const COLOR_NAMES = [
   'muted',
   'onAccent',
   'leaf',
+  'wood',
+  'woodShade',
   'coin',
   'onCoin',
   'scrim',

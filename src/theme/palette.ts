@@ -54,7 +54,7 @@ export function createPalette(background: string): Palette {
 
   for (const accent of ACCENTS) {
     const { onLight, onDark, tint: lightTint } = ACCENT_COLORS[accent]
-    const tint = isDark ? mixColors(background, onDark, 0.2) : lightTint
+    const tint = isDark ? mixColors(background, mixColors(onLight, onDark, 0.2), 0.4) : lightTint
     accentColors[accent] = ensureContrast(isDark ? onDark : onLight, limit, [...surfaces, tint])
     accentColors[`${accent}Tint`] = tint
     tints.push(tint)
@@ -69,6 +69,8 @@ export function createPalette(background: string): Palette {
       foreground: ensureContrast(neutrals.foreground, limit, [...surfaces, ...tints]),
       muted: ensureContrast(neutrals.muted, limit, [...surfaces, ...tints]),
       leaf: '#80AC53',
+      wood: '#C4925C',
+      woodShade: '#9C6A42',
       coin: '#F7D15C',
       onCoin: '#3D2A08',
       scrim: isDark ? '#000000A6' : '#141C1073',

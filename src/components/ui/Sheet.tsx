@@ -1,13 +1,10 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from './IconButton'
 import { type ModalControlProps, ModalLayer } from './ModalLayer'
+import { SheetPanel } from './SheetPanel'
 import { Text } from './Text'
-
-const TOP_MARGIN = 24
-const BOTTOM_PADDING = 16
 
 interface SheetProps extends ModalControlProps {
   title: string
@@ -28,42 +25,33 @@ export function Sheet({
   ...controlProps
 }: SheetProps): ReactElement {
   const { t } = useTranslation()
-  const insets = useSafeAreaInsets()
+  const header = (
+    <View className="flex-row items-start gap-3 px-5 pt-2 pb-3">
+      <View className="min-h-11 flex-1 justify-center pl-1">
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="label" color="muted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <IconButton icon="close" label={t('buttons.close')} onPress={controlProps.onClose} />
+    </View>
+  )
   return (
     <ModalLayer placement="bottom" {...controlProps}>
-      <View
-        testID="sheet"
-        className={`w-full max-w-content shrink self-center rounded-t-card bg-background ${isScrollable ? '' : 'grow'}`}
-        style={{ marginTop: insets.top + TOP_MARGIN, paddingBottom: insets.bottom }}
-      >
-        <View className="flex-row items-start gap-3 px-5 pt-5 pb-3">
-          <View className="min-h-11 flex-1 justify-center pl-1">
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
-            {subtitle !== undefined && (
-              <Text variant="label" color="muted">
-                {subtitle}
-              </Text>
-            )}
-          </View>
-          <IconButton icon="close" label={t('buttons.close')} onPress={controlProps.onClose} />
-        </View>
+      <SheetPanel header={header} isFullHeight={!isScrollable} onClose={controlProps.onClose}>
         {isScrollable ? (
           <ScrollView keyboardShouldPersistTaps="handled" className="grow-0">
-            <View className="gap-4 px-5 pt-1" style={{ paddingBottom: BOTTOM_PADDING }}>
-              {children}
-            </View>
+            <View className="gap-4 px-5 pt-1 pb-4">{children}</View>
           </ScrollView>
         ) : (
           <View className="flex-1">{children}</View>
         )}
-        {footer ? (
-          <View className="gap-2 px-5 pt-2" style={{ paddingBottom: BOTTOM_PADDING }}>
-            {footer}
-          </View>
-        ) : null}
-      </View>
+        {footer ? <View className="gap-2 px-5 pt-2 pb-4">{footer}</View> : null}
+      </SheetPanel>
     </ModalLayer>
   )
 }

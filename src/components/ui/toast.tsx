@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
+import { FadeInDown, FadeOut } from 'react-native-reanimated'
 import { Toaster, toast } from 'sonner-native'
 import { useTheme } from '@/theme/theme-context'
 import { announceMessage } from './announce'
@@ -10,6 +11,7 @@ import { Text } from './Text'
 const DURATION_MS = 3000
 const ACTION_DURATION_MS = 5000
 const TAB_BAR_GAP = 8
+const ANIMATION = { enter: FadeInDown.duration(200), exit: FadeOut.duration(120) }
 
 interface ToastOptions {
   icon?: IconName
@@ -69,5 +71,12 @@ export function showToast(message: string, options: ToastOptions = {}): void {
 
 export function ToastHost(): ReactElement {
   const offset = useTabBarMargin() + TAB_BAR_HEIGHT + TAB_BAR_GAP
-  return <Toaster position="bottom-center" offset={offset} swipeToDismissDirection="left" />
+  return (
+    <Toaster
+      position="bottom-center"
+      offset={offset}
+      animation={ANIMATION}
+      swipeToDismissDirection="left"
+    />
+  )
 }

@@ -13,6 +13,7 @@ import { useHardwareBack } from '@/components/use-hardware-back'
 import { updateSettings } from '@/domain/settings'
 import { useDispatch } from '@/store/game-context'
 import { MascotQuestion } from './components/MascotQuestion'
+import { ShelfPreview } from './components/ShelfPreview'
 
 const STEPS = ['language', 'background'] as const
 type Step = (typeof STEPS)[number]
@@ -69,6 +70,7 @@ export function FirstRunScreen(): ReactElement {
           <Text variant="label" color="muted" className="text-center">
             {t('background.note')}
           </Text>
+          <ShelfPreview />
         </>
       ) : (
         <LanguagePicker />

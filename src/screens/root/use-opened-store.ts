@@ -14,7 +14,7 @@ export function useOpenedStore(): OpenState & { retry(): void } {
     openGameStore(services).then(
       (store) => setOpenState({ status: 'open', store }),
       (error: unknown) => {
-        console.error('openGameStore failed', error)
+        console.warn(error)
         setOpenState({ status: 'failed' })
       },
     )

@@ -1,6 +1,6 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native'
 import { type ReactElement, type ReactNode, useState } from 'react'
-import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context'
 import { I18nProvider } from '@/i18n/I18nProvider'
 import { Button } from '../Button'
 import { ConfirmDialog } from '../ConfirmDialog'
@@ -13,11 +13,11 @@ beforeEach(() => jest.useFakeTimers())
 
 function Providers({ children }: { children: ReactNode }): ReactElement {
   return (
-    <SafeAreaProvider>
+    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
       <I18nProvider language="en">
         <ModalHost>{children}</ModalHost>
       </I18nProvider>
-    </SafeAreaProvider>
+    </SafeAreaInsetsContext>
   )
 }
 

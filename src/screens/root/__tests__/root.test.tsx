@@ -19,6 +19,7 @@ afterEach(() => jest.restoreAllMocks())
 
 function silenceErrorLog(): void {
   jest.spyOn(console, 'error').mockImplementation(() => {})
+  jest.spyOn(console, 'warn').mockImplementation(() => {})
 }
 
 describe('navigation', () => {
