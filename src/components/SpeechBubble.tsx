@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { useTheme } from '@/theme/theme-context'
+import { Text } from './ui/Text'
+
+/** A plant's line. The tail points down, at the speaker under the bubble's centre. */
+export function SpeechBubble({ text }: { text: string }): ReactElement {
+  const { shadows } = useTheme()
+  return (
+    <View testID="speech-bubble" className="max-w-full items-center self-center">
+      <View className="max-w-full rounded-row bg-card px-4 py-2.5" style={shadows.card}>
+        <Text variant="label" weight="medium" className="text-center">
+          {text}
+        </Text>
+      </View>
+      <View
+        className="-mt-2 h-3.5 w-3.5 bg-card"
+        style={{ borderRadius: 3, transform: [{ rotate: '45deg' }] }}
+      />
+    </View>
+  )
+}
