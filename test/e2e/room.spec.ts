@@ -2,23 +2,26 @@ import { expect, type Locator, type Page } from '@playwright/test'
 import { openApp, restartApp } from './app-driver'
 import { test } from './fixtures'
 
+async function getCenter(locator: Locator): Promise<{ x: number; y: number }> {
+  const box = await locator.boundingBox()
+  if (!box) throw new Error(`${locator} has no bounding box`)
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 }
+}
+
 async function dragToTarget(page: Page, source: Locator, target: Locator): Promise<void> {
   await source.hover()
   await page.mouse.down()
   // Empty slots and the tray's drop zone appear only once the drag has begun.
-  const sourceBox = await source.boundingBox()
-  if (!sourceBox) throw new Error('source has no bounding box')
-  await page.mouse.move(sourceBox.x + sourceBox.width / 2, sourceBox.y, { steps: 4 })
+  const start = await getCenter(source)
+  await page.mouse.move(start.x, start.y - 20, { steps: 4 })
   await expect(page.getByText('Drop here for the tray')).toBeVisible()
-  await target.hover({ force: true })
+  const end = await getCenter(target)
+  await page.mouse.move(end.x, end.y, { steps: 6 })
   await page.mouse.up()
 }
 
-test.beforeEach(async ({ page }) => {
-  await openApp(page, { route: '/room', scenario: 'showcase' })
-})
-
 test('dragging a toxic plant into the cat’s reach warns before it saves', async ({ page }) => {
+  await openApp(page, { route: '/room', scenario: 'showcase' })
   const goldieOnShelf = page.getByRole('button', { name: 'Goldie, Middle shelf' })
   const floorSlot = page.getByTestId('slot-floor-3')
 
@@ -36,6 +39,7 @@ test('dragging a toxic plant into the cat’s reach warns before it saves', asyn
 })
 
 test('a plant is dragged from the tray to a slot and back', async ({ page }) => {
+  await openApp(page, { route: '/room', scenario: 'showcase' })
   const vesperInTray = page.getByRole('button', { name: 'Vesper, in the tray' })
   const vesperOnFloor = page.getByRole('button', { name: 'Vesper, Floor corner 1' })
 
@@ -46,6 +50,7 @@ test('a plant is dragged from the tray to a slot and back', async ({ page }) => 
 })
 
 test('decor dragged onto other decor swaps with it', async ({ page }) => {
+  await openApp(page, { route: '/room', scenario: 'showcase' })
   const firstSlot = page.getByTestId('slot-decor-wall-1')
   const secondSlot = page.getByTestId('slot-decor-wall-2')
 
@@ -53,4 +58,12 @@ test('decor dragged onto other decor swaps with it', async ({ page }) => {
 
   await expect(firstSlot).toHaveAccessibleName(/clock/i)
   await expect(secondSlot).toHaveAccessibleName(/print/i)
+})
+
+test('the tray mounts only the visible plants of a thousand', async ({ page }) => {
+  await openApp(page, { route: '/room', scenario: 'thousand-plants' })
+  const trayItems = page.getByRole('button', { name: /in the tray$/ })
+
+  await expect(trayItems.first()).toBeVisible()
+  expect(await trayItems.count()).toBeLessThan(20)
 })

@@ -33,8 +33,12 @@ export function SlotMarker({
       {isEmpty && <View className="absolute inset-0 rounded-md bg-card opacity-40" />}
       <DropHighlight target={slotId} dragValues={dragValues} borderRadius={BORDER_RADIUS} />
       <View
-        className={`absolute inset-0 rounded-md ${isSource ? 'border-4 border-coin' : 'border-2 border-card'}`}
-      />
+        className={`absolute inset-0 rounded-md border ${isSource ? 'border-gold' : 'border-primary'}`}
+      >
+        <View
+          className={`flex-1 rounded-md ${isSource ? 'border-4 border-coin' : 'border-2 border-card'}`}
+        />
+      </View>
       {fit && (
         <View className="-mt-2.5 flex-row gap-0.5 rounded-full bg-card p-0.5" style={shadows.card}>
           <FitIcon fit={fit.light} size={ICON_SIZE} />
