@@ -3,10 +3,10 @@ import { type ReactElement, useMemo } from 'react'
 import { type SharedValue, useDerivedValue } from 'react-native-reanimated'
 import type { PlantAppearance } from '@/domain/appearance'
 import { NEAREST_SAMPLING } from '../pixel-sampling'
-import { BITMAP_SCALE, FACE_RECT, OVERLAY_SIZE, PLANT_SIZE } from './geometry'
-import { SHEET_IMAGES } from './plant-images'
+import { BITMAP_SCALE, FACE_RECT, PLANT_SIZE } from './geometry'
+import { OverlayLayer } from './OverlayLayer'
 import { DUST_FILM, getPlantLayers } from './plant-layers'
-import { getOverlayMotion, getSwayOffset, getTick, isBlinkTick, SWAY_BANDS } from './plant-motion'
+import { getSwayOffset, getTick, isBlinkTick, SWAY_BANDS } from './plant-motion'
 
 interface PlantLayerProps {
   /** The top-left corner of the plant's frame, in art pixels. */
@@ -32,7 +32,6 @@ export function PlantLayer({ x, y, appearance, isAsleep, time }: PlantLayerProps
   const potImage = useImage(layers.potImage)
   const faceSheet = useImage(layers.faceSheet.original)
   const foliageImage = useImage(layers.foliageImage)
-  const overlaySheet = useImage(overlays.length > 0 ? SHEET_IMAGES.overlays.original : null)
 
   const phaseTicks = Math.abs(Math.round(x * 7 + y * 13))
   const isSwaying = appearance.pose !== 'wilted'
@@ -46,18 +45,6 @@ export function PlantLayer({ x, y, appearance, isAsleep, time }: PlantLayerProps
     SWAY_BANDS.map((band) =>
       Skia.RSXform(1 / BITMAP_SCALE, 0, getSwayOffset(swayTick.value, band.y), band.y),
     ),
-  )
-  const overlayRects = useDerivedValue(() =>
-    overlays.map(
-      ({ kind, cells }, index) => cells[getOverlayMotion(kind, tick.value, index).frameIndex],
-    ),
-  )
-  const overlayTransforms = useDerivedValue(() =>
-    overlays.map((overlay, index) => {
-      const motion = getOverlayMotion(overlay.kind, tick.value, index)
-      const swayOffset = getSwayOffset(swayTick.value, overlay.y + OVERLAY_SIZE / 2)
-      return Skia.RSXform(1, 0, overlay.x + motion.x + swayOffset, overlay.y + motion.y)
-    }),
   )
 
   const foliageProps = { image: foliageImage, sprites: BAND_RECTS, transforms: bandTransforms }
@@ -78,12 +65,7 @@ export function PlantLayer({ x, y, appearance, isAsleep, time }: PlantLayerProps
         </Group>
       )}
       {overlays.length > 0 && (
-        <Atlas
-          image={overlaySheet}
-          sprites={overlayRects}
-          transforms={overlayTransforms}
-          sampling={NEAREST_SAMPLING}
-        />
+        <OverlayLayer key={overlays.length} overlays={overlays} tick={tick} swayTick={swayTick} />
       )}
     </Group>
   )

@@ -25,7 +25,7 @@ export interface PlantLayers {
 }
 
 /** The film that is laid over dusty foliage. */
-export const DUST_FILM = { color: '#cfc6b8', opacity: 0.35 }
+export const DUST_FILM = { color: '#cfc6b8', opacity: 0.25 }
 
 const DARK_POT_IDS: readonly PotId[] = ['night-sky']
 
