@@ -11,10 +11,10 @@ import {
 } from '@/graphics/room/room-layout'
 import { mixColors, RAMPS } from '../lib/palette'
 import { PixelCanvas } from '../lib/pixel-canvas'
-import { drawBoard, drawBooks, drawBox, SHADOW } from './shapes'
+import { drawBoard, drawBooks, drawBox, drawPicture, SHADOW } from './shapes'
 import { drawWindow } from './window'
 
-const { blue, cream, gold, green, pink, red, teal, wood } = RAMPS
+const { blue, cream, gold, pink, red, teal, wood } = RAMPS
 
 const BRACKET = PixelCanvas.fromGrid(
   ['abcas', 'abcas', 'abcas', 'abcas', 'aacas', '.abas', '.aaas', '..ss.'],
@@ -100,18 +100,6 @@ function drawBunting(canvas: PixelCanvas, y: number): void {
     canvas.setPixel(x, getCordY(x), wood[1])
   }
   for (const nailX of [6, 119]) drawBox(canvas, [nailX, y - 2, 4, 4], gold)
-}
-
-function drawPicture(canvas: PixelCanvas, x: number, y: number): void {
-  canvas.fillRect(x + 2, y + 2, 15, 18, SHADOW)
-  drawBox(canvas, [x, y, 15, 18], wood)
-  canvas
-    .fillRect(x + 3, y + 3, 9, 12, blue[4])
-    .fillEllipse(x + 9, y + 6, 1.5, 1.5, gold[3])
-    .fillRect(x + 3, y + 10, 9, 5, (column, row) =>
-      row - y - 9 > (column - x) / 4 ? green[3] : undefined,
-    )
-    .fillRect(x + 3, y + 14, 9, 1, green[2])
 }
 
 export function createRoomFurniture(): PixelCanvas {

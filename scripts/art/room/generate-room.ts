@@ -13,6 +13,7 @@ import { createLandscape } from './landscape'
 import { createLamp, createLightMap, createSunbeam, LAMP_SCENES } from './lighting'
 import { createShell, createStringLights } from './shell'
 import { createClouds, createParticles, createSky, createStars } from './sky'
+import { SLOT_FILLER_FACTORIES } from './slot-fillers'
 import { WALLPAPER_FACTORIES } from './wallpapers'
 
 const SEASONS: readonly Season[] = ['spring', 'summer', 'autumn', 'winter']
@@ -30,11 +31,15 @@ function createTree<Key extends string>(
   return Object.fromEntries(keys.map((key) => [key, getValue(key)]))
 }
 
-function writeWallpapers(prefix: string, scale: number): AssetTree {
+function writeImages(
+  prefix: string,
+  factories: Record<string, () => PixelCanvas>,
+  scale = 1,
+): AssetTree {
   return Object.fromEntries(
-    Object.entries(WALLPAPER_FACTORIES).map(([wallpaperId, createWallpaper]) => [
-      wallpaperId,
-      writeImage(`${prefix}-${wallpaperId}`, createWallpaper(), scale),
+    Object.entries(factories).map(([key, createImage]) => [
+      key,
+      writeImage(`${prefix}-${key}`, createImage(), scale),
     ]),
   )
 }
@@ -59,8 +64,9 @@ function writeSceneImages(
 
 export function generateRoom(): void {
   writeAssetModule('src/graphics/room/room-images.ts', {
-    WALLPAPER_IMAGES: writeWallpapers('wallpaper', 1),
-    SWATCH_IMAGES: writeWallpapers('swatch', SWATCH_SCALE),
+    WALLPAPER_IMAGES: writeImages('wallpaper', WALLPAPER_FACTORIES),
+    SWATCH_IMAGES: writeImages('swatch', WALLPAPER_FACTORIES, SWATCH_SCALE),
+    SLOT_FILLER_IMAGES: writeImages('filler', SLOT_FILLER_FACTORIES),
     ROOM_IMAGES: {
       ...writeSceneImages('room', 'room', ROOM_GLASS),
       shell: writeImage('room-shell', createShell()),

@@ -37,7 +37,7 @@ const SEASON_PALETTES: Record<Season, SeasonPalette> = {
   },
   winter: {
     hills: ['#c5d6ec', '#e4eefa', '#f8fbff'],
-    crown: ['#b4c8e4', '#e1ecf9', '#ffffff'],
+    crown: ['#5f8f9c', '#b9d2e8', '#ffffff'],
     roof: '#ffffff',
     speckle: '#d3e2f4',
   },
@@ -47,7 +47,7 @@ const PHASE_TINTS: Record<DayPhase, readonly [Color, number]> = {
   dawn: ['#d9a4bc', 0.28],
   day: ['#ffffff', 0],
   dusk: ['#6b4683', 0.48],
-  night: ['#141a48', 0.76],
+  night: ['#0d144a', 0.84],
 }
 
 const COTTAGE_WINDOW: Color = '#7d9cc4'
@@ -117,7 +117,9 @@ export function createLandscape(season: Season, phase: DayPhase): PixelCanvas {
   for (let x = 53; x < canvas.width; x += 4) canvas.fillRect(x, 38, 1, 6, '#fbeed6')
   drawTree(canvas, 21, 40, 12, crown)
 
-  const [tint, tintRatio] = PHASE_TINTS[phase]
+  const [tint, phaseRatio] = PHASE_TINTS[phase]
+  // Snow reflects enough light to stay paler than the sky.
+  const tintRatio = season === 'winter' ? phaseRatio * 0.6 : phaseRatio
   return canvas.forEachPixel((x, y, color) => {
     const isLitWindow = color === COTTAGE_WINDOW && phase !== 'day'
     canvas.setPixel(x, y, isLitWindow ? '#ffd977' : mixColors(color, tint, tintRatio))

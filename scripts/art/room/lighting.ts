@@ -40,7 +40,8 @@ interface LampScene {
 
 export const LAMP_SCENES = {
   room: {
-    width: ROOM_WIDTH,
+    // The glow of the outer lamp reaches into the extended wall.
+    width: ROOM_WIDTH + 24,
     height: ROOM_HEIGHT,
     cordTopY: PLANT_ANCHORS['shelf-1'].y + 6,
     anchors: [PLANT_ANCHORS['lamp-1'], PLANT_ANCHORS['lamp-2']],

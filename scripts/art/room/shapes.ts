@@ -64,3 +64,17 @@ export function drawBooks(
       .fillRect(left + 1, baselineY - 4, 4, 1, ramp[4])
   })
 }
+
+/** Draws a framed landscape of 15 by 18 pixels. */
+export function drawPicture(canvas: PixelCanvas, x: number, y: number): void {
+  const { blue, gold, green, wood } = RAMPS
+  canvas.fillRect(x + 2, y + 2, 15, 16, SHADOW)
+  drawBox(canvas, [x, y, 15, 18], wood)
+  canvas
+    .fillRect(x + 3, y + 3, 9, 12, blue[4])
+    .fillEllipse(x + 9, y + 6, 1.5, 1.5, gold[3])
+    .fillRect(x + 3, y + 10, 9, 5, (column, row) =>
+      row - y - 9 > (column - x) / 4 ? green[3] : undefined,
+    )
+    .fillRect(x + 3, y + 14, 9, 1, green[2])
+}

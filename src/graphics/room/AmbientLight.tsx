@@ -7,8 +7,8 @@ import type { Rect as Bounds } from './room-layout'
 export const AMBIENT_COLORS: Record<DayPhase, string> = {
   dawn: '#fff0ec',
   day: '#ffffff',
-  dusk: '#ffe2cc',
-  night: '#cdc0d6',
+  dusk: '#ffeedf',
+  night: '#ecd8d2',
 }
 export const LIGHTS_OUT_COLOR = '#505ea0'
 

@@ -15,8 +15,12 @@ import { PlantLayer } from '../plant/PlantLayer'
 import { DecorLayer } from '../sprites/DecorLayer'
 import { HumidifierLayer } from '../sprites/HumidifierLayer'
 import { ContactShadow } from './ContactShadow'
+import { ImageLayer } from './ImageLayer'
 import { getDecorFrame, getPlantFrame, mirrorRect } from './room-geometry'
+import { SLOT_FILLER_IMAGES } from './room-images'
 import { HUMIDIFIER_FRAME, PLANT_ANCHORS } from './room-layout'
+
+const FILLERS_BY_SLOT: Partial<Record<PlantSlotId, number>> = SLOT_FILLER_IMAGES
 
 const BACK_TO_FRONT_SLOT_IDS = [...PLANT_SLOT_IDS].sort(
   (first, second) => PLANT_ANCHORS[first].y - PLANT_ANCHORS[second].y,
@@ -53,13 +57,14 @@ export function RoomItems({
       {BACK_TO_FRONT_SLOT_IDS.map((slotId) => {
         const appearance = plants[slotId]
         const { x, y, width } = getPlantFrame(slotId, windowSide)
+        const filler = FILLERS_BY_SLOT[slotId]
+        if (!appearance)
+          return filler !== undefined && <ImageLayer key={slotId} source={filler} x={x} y={y} />
         return (
-          appearance && (
-            <Group key={slotId}>
-              <ContactShadow centerX={x + width / 2} baselineY={y + POT_BASE_Y} />
-              <PlantLayer x={x} y={y} appearance={appearance} isAsleep={isNightMode} time={time} />
-            </Group>
-          )
+          <Group key={slotId}>
+            <ContactShadow centerX={x + width / 2} baselineY={y + POT_BASE_Y} />
+            <PlantLayer x={x} y={y} appearance={appearance} isAsleep={isNightMode} time={time} />
+          </Group>
         )
       })}
     </>

@@ -36,7 +36,6 @@ export function RoomEditor({ selection, onOpenModal, onChangePot }: RoomEditorPr
   const windowSize = useWindowDimensions()
   const [size, setSize] = useState({ width: windowSize.width, height: windowSize.height })
   const [panelHeight, setPanelHeight] = useState(0)
-  const [stageBottom, setStageBottom] = useState(0)
   const bottomInset = useBottomInset()
   const windowSide = useGame((game) => game.room.windowSide)
   const stageRef = useRef<ComponentRef<typeof View>>(null)
@@ -68,10 +67,7 @@ export function RoomEditor({ selection, onOpenModal, onChangePot }: RoomEditorPr
     <View className="flex-1" onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
       <ScrollView scrollEnabled={!isDragging} alwaysBounceVertical={false}>
         <View className="gap-3" style={{ paddingBottom: bottomInset }}>
-          <PetNotice onSelectPlant={(id) => selection.selectItem({ kind: 'plant', id })} />
-          <View
-            onLayout={({ nativeEvent: { layout } }) => setStageBottom(layout.y + layout.height)}
-          >
+          <View>
             <RoomStage ref={stageRef} viewport={viewport} selection={selection} />
             {!item && <EmptyRoomCard />}
           </View>
@@ -82,6 +78,7 @@ export function RoomEditor({ selection, onOpenModal, onChangePot }: RoomEditorPr
             className="gap-3"
             style={item ? { opacity: 0, pointerEvents: 'none', minHeight: panelHeight } : undefined}
           >
+            <PetNotice onSelectPlant={(id) => selection.selectItem({ kind: 'plant', id })} />
             <RoomToolbar onOpen={onOpenModal} />
             <Tray selection={selection} />
           </View>
@@ -93,8 +90,12 @@ export function RoomEditor({ selection, onOpenModal, onChangePot }: RoomEditorPr
           className="absolute inset-0 px-3"
           style={{ paddingBottom: bottomInset }}
         >
-          {/* The panel sits under the scene, and over its lower edge where the screen is short. */}
-          <View pointerEvents="none" className="mb-3 shrink" style={{ height: stageBottom }} />
+          {/* A short screen lifts the panel over the scene, except in a drag, which cannot scroll. */}
+          <View
+            pointerEvents="none"
+            className={isDragging ? 'mb-3' : 'mb-3 shrink'}
+            style={{ height: viewport.height }}
+          />
           <View
             ref={panelRef}
             onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}

@@ -35,7 +35,6 @@ export function SelectionPanel({
       className="gap-2 rounded-row bg-card p-2.5"
       style={shadows.floating}
     >
-      <FitLegend item={item} />
       {selection.isDragging ? (
         <View className="min-h-11 flex-row items-center justify-center gap-2 rounded-md border-2 border-primary border-dashed px-3">
           <DropHighlight target="tray" dragValues={selection.dragValues} borderRadius={14} />
@@ -81,6 +80,7 @@ export function SelectionPanel({
           )}
         </View>
       )}
+      <FitLegend item={item} />
     </View>
   )
 }

@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list'
-import type { ReactElement } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Text } from '@/components/ui/Text'
+import { useGame } from '@/store/game-context'
 import type { Selection } from '../use-selection'
 import { useTrayItems } from '../use-tray-items'
 import { TrayItem } from './TrayItem'
@@ -10,14 +11,17 @@ import { TrayItem } from './TrayItem'
 const LIST_PADDING = { paddingLeft: 20, paddingRight: 12 }
 
 /** The plants and decor that have no slot. While there are none, it explains how to move things. */
-export function Tray({ selection }: { selection: Selection }): ReactElement {
+export function Tray({ selection }: { selection: Selection }): ReactNode {
   const { t } = useTranslation('room')
   const items = useTrayItems()
+  const hasPlacedPlant = useGame((game) => Object.keys(game.room.plantSlots).length > 0)
   if (items.length === 0) {
     return (
-      <Text variant="label" color="muted" className="px-5 text-center">
-        {t('hint')}
-      </Text>
+      hasPlacedPlant && (
+        <Text variant="label" color="muted" className="px-5 text-center">
+          {t('hint')}
+        </Text>
+      )
     )
   }
   return (
