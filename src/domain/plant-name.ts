@@ -15,14 +15,23 @@ const VISIBLE_CHARACTER = /[^\p{White_Space}\p{Default_Ignorable_Code_Point}\p{M
 export type NameRefusalReason = 'blankName' | 'nameTooLong'
 export type PlantNameResult = { ok: true; name: string } | { ok: false; reason: NameRefusalReason }
 
-/** Reduces `input` to one trimmed line of 1 to `MAX_NAME_LENGTH` characters, or refuses it. */
-export function parsePlantName(input: string): PlantNameResult {
-  const name = input
+function normalizeName(input: string): string {
+  return input
     .replace(WHITESPACE_RUN, ' ')
     .replace(REMOVABLE_CHARACTER, '')
     .replace(WHITESPACE_RUN, ' ')
     .trim()
     .normalize('NFC')
+}
+
+/** The length of `input` that `parsePlantName` compares with `MAX_NAME_LENGTH`. */
+export function countNameCharacters(input: string): number {
+  return countGraphemes(normalizeName(input))
+}
+
+/** Reduces `input` to one trimmed line of 1 to `MAX_NAME_LENGTH` characters, or refuses it. */
+export function parsePlantName(input: string): PlantNameResult {
+  const name = normalizeName(input)
   if (!VISIBLE_CHARACTER.test(name)) return { ok: false, reason: 'blankName' }
   if (name.length > MAX_NAME_CODE_UNITS || countGraphemes(name) > MAX_NAME_LENGTH) {
     return { ok: false, reason: 'nameTooLong' }
