@@ -3,6 +3,7 @@ import { createEmptyShelf } from './empty-shelf'
 import { createFreshInstall } from './fresh-install'
 import { createNibbled } from './nibbled'
 import { createOneSeedling } from './one-seedling'
+import { createPlantStates } from './plant-states'
 import { createShowcase } from './showcase'
 import { createThousandPlants } from './thousand-plants'
 import { createTrouble } from './trouble'
@@ -13,6 +14,7 @@ export const SCENARIOS = {
   'one-seedling': createOneSeedling,
   showcase: createShowcase,
   trouble: createTrouble,
+  'plant-states': createPlantStates,
   nibbled: createNibbled,
   'thousand-plants': createThousandPlants,
 } satisfies Record<string, (now: number) => GameState>

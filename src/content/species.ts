@@ -41,6 +41,7 @@ const speciesSchema = v.object({
     v.custom<`${SpeciesId}.fact${1 | 2 | 3 | 4}`>((key) => typeof key === 'string'),
   ),
   priceCoins: v.pipe(v.number(), v.integer(), v.minValue(0)),
+  /** The key in the GBIF backbone taxonomy. A species without one shows no photo. */
   remoteTaxonId: v.optional(v.pipe(v.number(), v.integer())),
 })
 export type Species = v.InferOutput<typeof speciesSchema>

@@ -1,0 +1,1 @@
+export { SpeciesDetailScreen as default } from '@/screens/species-detail/SpeciesDetailScreen'

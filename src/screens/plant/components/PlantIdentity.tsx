@@ -1,0 +1,68 @@
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
+import { Badge } from '@/components/ui/Badge'
+import { Icon } from '@/components/ui/Icon'
+import { Text } from '@/components/ui/Text'
+import { getMood } from '@/domain/mood'
+import type { Mood, Plant } from '@/domain/plant'
+import type { Accent } from '@/theme/color-names'
+
+/** Longer names take the smaller type. */
+const MAX_DISPLAY_NAME_LENGTH = 12
+
+const MOOD_ACCENTS: Record<Mood, Accent | 'neutral'> = {
+  thriving: 'primary',
+  content: 'primary',
+  blooming: 'health',
+  thirsty: 'water',
+  overwatered: 'water',
+  dryAir: 'mist',
+  hungry: 'feed',
+  overfed: 'feed',
+  dusty: 'wipe',
+  lowLight: 'light',
+  harshLight: 'light',
+  infested: 'pest',
+  rootRot: 'danger',
+  recovering: 'warning',
+  wilted: 'neutral',
+}
+
+export function PlantIdentity({ plant }: { plant: Plant }): ReactElement {
+  const { t } = useTranslation(['plant', 'common', 'species'])
+  const mood = getMood(plant)
+  return (
+    <View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text
+          role="heading"
+          variant={plant.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+          className="max-w-full"
+        >
+          {plant.name}
+        </Text>
+        <Badge label={t(`common:moods.${mood}`)} accent={MOOD_ACCENTS[mood]} size="large" />
+      </View>
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Text variant="label" color="muted">
+          {t('summary', {
+            species: t(`species:${plant.speciesId}.name`),
+            personality: t(`common:personalities.${plant.personality}`),
+          })}
+        </Text>
+        <Pressable
+          role="link"
+          onPress={() => router.push(`/species/${plant.speciesId}`)}
+          className="-my-3 min-h-11 flex-row items-center active:opacity-70"
+        >
+          <Text variant="label" weight="bold" color="primary">
+            {t('speciesInfo')}
+          </Text>
+          <Icon name="chevron-right" size={16} color="primary" />
+        </Pressable>
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,75 @@
+import { type ReactElement, useState } from 'react'
+import type Animated from 'react-native-reanimated'
+import { useAnimatedRef } from 'react-native-reanimated'
+import type { Plant } from '@/domain/plant'
+import { usePlantActions } from '../use-plant-actions'
+import { useSpeech } from '../use-speech'
+import { CarePanel } from './CarePanel'
+import { EndedPanel } from './EndedPanel'
+import { MoveSheet } from './MoveSheet'
+import { PlantIdentity } from './PlantIdentity'
+import { PlantMenu, type PlantMenuModal } from './PlantMenu'
+import { SceneLayout } from './SceneLayout'
+
+interface PlantViewProps {
+  plant: Plant
+  onDelete(): void
+}
+
+export function PlantView({ plant, onDelete }: PlantViewProps): ReactElement {
+  const speech = useSpeech(plant)
+  const actions = usePlantActions(plant, speech)
+  const scrollRef = useAnimatedRef<Animated.ScrollView>()
+  const [modal, setModal] = useState<PlantMenuModal | 'move' | null>(null)
+
+  function openModal(nextModal: PlantMenuModal | 'move'): void {
+    actions.withdrawUndo()
+    setModal(nextModal)
+  }
+
+  function propagatePlant(): void {
+    actions.propagatePlant()
+    scrollRef.current?.scrollTo({ y: 0 })
+  }
+
+  return (
+    <>
+      <SceneLayout
+        plant={plant}
+        speechText={speech.text}
+        effect={actions.effect}
+        scrollRef={scrollRef}
+        onPlantPress={actions.pressPlant}
+        onMorePress={() => openModal('more')}
+      >
+        <PlantIdentity plant={plant} />
+        {plant.status === 'active' ? (
+          <CarePanel
+            plant={plant}
+            actions={actions}
+            onMovePress={() => openModal('move')}
+            onCuttingPress={propagatePlant}
+          />
+        ) : (
+          <EndedPanel
+            name={plant.name}
+            status={plant.status}
+            onDeletePress={() => openModal('delete')}
+          />
+        )}
+      </SceneLayout>
+      <MoveSheet
+        plant={plant}
+        isVisible={modal === 'move'}
+        onMove={(placement) => actions.giveCare({ type: 'move', placement })}
+        onClose={() => setModal(null)}
+      />
+      <PlantMenu
+        plant={plant}
+        modal={modal === 'move' ? null : modal}
+        onModalChange={setModal}
+        onDelete={onDelete}
+      />
+    </>
+  )
+}

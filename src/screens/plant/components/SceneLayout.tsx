@@ -1,0 +1,120 @@
+import { type ReactElement, type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
+import Animated, {
+  type AnimatedRef,
+  useAnimatedScrollHandler,
+  useSharedValue,
+} from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { SpeechBubble } from '@/components/SpeechBubble'
+import { useBottomInset } from '@/components/ui/bottom-inset'
+import { Screen } from '@/components/ui/Screen'
+import { useRoomAmbience } from '@/components/use-room-ambience'
+import { getAppearance } from '@/domain/appearance'
+import type { Plant } from '@/domain/plant'
+import { CareScene } from '@/graphics/care/CareScene'
+import type { CareEffect } from '@/graphics/care/care-effects'
+import { FloatingHeader, HEADER_HEIGHT } from './FloatingHeader'
+
+/** The scene continues behind the panel's round corners. */
+const PANEL_RADIUS = 32
+/** The panel's height down to the last meter, with one row of treatments. */
+const PANEL_CORE_HEIGHT = 470
+const MIN_SCENE_HEIGHT = 256
+const MAX_SCENE_HEIGHT = 560
+
+interface SceneLayoutProps {
+  plant: Plant
+  speechText: string
+  effect: CareEffect | null
+  scrollRef: AnimatedRef<Animated.ScrollView>
+  onPlantPress(): void
+  onMorePress(): void
+  children: ReactNode
+}
+
+/** The live scene, and a panel of `children` that scrolls over it. */
+export function SceneLayout({
+  plant,
+  speechText,
+  effect,
+  scrollRef,
+  onPlantPress,
+  onMorePress,
+  children,
+}: SceneLayoutProps): ReactElement {
+  const { t } = useTranslation(['plant', 'common', 'species'])
+  const { top: topInset } = useSafeAreaInsets()
+  const bottomInset = useBottomInset()
+  const ambience = useRoomAmbience()
+  const { height: windowHeight } = useWindowDimensions()
+  const [width, setWidth] = useState(0)
+  const scrollY = useSharedValue(0)
+  const handleScroll = useAnimatedScrollHandler((event) => scrollY.set(event.contentOffset.y))
+
+  const appearance = getAppearance(plant)
+  const sceneHeight = Math.min(
+    MAX_SCENE_HEIGHT,
+    Math.max(MIN_SCENE_HEIGHT + topInset, windowHeight - PANEL_CORE_HEIGHT),
+  )
+  return (
+    <Screen layout="bleed">
+      <View
+        aria-hidden
+        style={StyleSheet.absoluteFill}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        testID="plant-scene"
+      >
+        {width > 0 && (
+          <CareScene
+            {...ambience}
+            width={width}
+            height={sceneHeight + PANEL_RADIUS}
+            insets={{ top: topInset + HEADER_HEIGHT, bottom: PANEL_RADIUS }}
+            placement={plant.placement}
+            appearance={appearance}
+            effect={effect}
+          />
+        )}
+      </View>
+      <FloatingHeader
+        title={plant.name}
+        scrollY={scrollY}
+        coveredScrollY={sceneHeight - topInset - HEADER_HEIGHT}
+        onMorePress={onMorePress}
+      />
+      <Animated.ScrollView
+        ref={scrollRef}
+        onScroll={handleScroll}
+        scrollEventThrottle={16}
+        bounces={false}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{ flexGrow: 1 }}
+      >
+        <Pressable
+          role="button"
+          aria-label={t('common:spriteDescription', {
+            species: t(`species:${plant.speciesId}.name`),
+            stage: t(`common:stages.${plant.stage}`),
+            mood: t(`common:moods.${appearance.mood}`),
+          })}
+          aria-valuetext={speechText}
+          accessibilityHint={t('talkHint')}
+          onPress={() => onPlantPress()}
+          testID="plant-sprite"
+          className="px-[68px]"
+          style={{ minHeight: sceneHeight, paddingTop: topInset + 12 }}
+        >
+          <SpeechBubble text={speechText} />
+        </Pressable>
+        <View
+          className="grow gap-3 rounded-t-card bg-background px-5 pt-4"
+          style={{ paddingBottom: bottomInset }}
+        >
+          {children}
+        </View>
+      </Animated.ScrollView>
+    </Screen>
+  )
+}

@@ -1,0 +1,49 @@
+import { useFocusEffect } from 'expo-router'
+import { useCallback, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { announceMessage } from '@/components/ui/announce'
+import { dismissToast, showToast } from '@/components/ui/toast'
+import { type CareUndo, UNDO_WINDOW_MS, undoCare } from '@/domain/care-actions'
+import { useDispatch } from '@/store/game-context'
+
+interface UndoOffer {
+  offerUndo(undo: CareUndo): void
+  withdrawUndo(): void
+}
+
+/** Offers to undo an overshoot until `UNDO_WINDOW_MS` passes or the screen loses focus. */
+export function useUndoOffer(onUndone: () => void): UndoOffer {
+  const { t } = useTranslation(['plant', 'common'])
+  const dispatch = useDispatch()
+  // The toast's own timer pauses in the background, where the plant goes on changing.
+  const expiryTimeout = useRef<ReturnType<typeof setTimeout> | null>(null)
+
+  const withdrawUndo = useCallback((): void => {
+    if (expiryTimeout.current === null) return
+    clearTimeout(expiryTimeout.current)
+    expiryTimeout.current = null
+    dismissToast()
+  }, [])
+  useFocusEffect(useCallback(() => withdrawUndo, [withdrawUndo]))
+
+  function applyUndo(undo: CareUndo): void {
+    // A dismissed toast stays tappable during its exit animation.
+    if (expiryTimeout.current === null) return
+    withdrawUndo()
+    dispatch(undoCare, undo, () => {
+      announceMessage(t('results.undone'))
+      onUndone()
+    })
+  }
+
+  function offerUndo(undo: CareUndo): void {
+    withdrawUndo()
+    expiryTimeout.current = setTimeout(withdrawUndo, UNDO_WINDOW_MS)
+    showToast(t(`overshoot.${undo.careType}`), {
+      icon: 'warning',
+      action: { label: t('common:buttons.undo'), onPress: () => applyUndo(undo) },
+    })
+  }
+
+  return { offerUndo, withdrawUndo }
+}
