@@ -2,35 +2,25 @@ import { Canvas, Group } from '@shopify/react-native-skia'
 import { type ComponentProps, type ReactElement, useLayoutEffect } from 'react'
 import { Easing, useDerivedValue, useSharedValue, withTiming } from 'react-native-reanimated'
 import type { PlantAppearance } from '@/domain/appearance'
-import { getPixelScale } from '../pixel-scale'
 import { PLANT_SIZE, POT_BASE_Y } from '../plant/geometry'
 import { PlantLayer } from '../plant/PlantLayer'
 import { CloseUpBackdrop } from '../room/CloseUpBackdrop'
 import { useSceneTime } from '../use-scene-time'
 import { CareEffectLayer } from './CareEffectLayer'
 import { CARE_EFFECT_MS, CARE_EFFECTS, type CareEffect } from './care-effects'
+import type { CareViewport } from './care-geometry'
 import { getArcHeight } from './effect-motion'
-
-const ROWS_BELOW_POT = 10
-/** The art pixels that always show: the plant, the room for a tool beside it, and its surface. */
-const SUBJECT_SIZE = { width: 104, height: POT_BASE_Y + ROWS_BELOW_POT }
 
 interface CareSceneProps
   extends Omit<ComponentProps<typeof CloseUpBackdrop>, 'width' | 'height' | 'baselineY' | 'time'> {
-  /** The size of the canvas, in points. */
-  width: number
-  height: number
-  /** The points at each edge that other views cover. The plant stands between them. */
-  insets: { top: number; bottom: number }
+  viewport: CareViewport
   appearance: PlantAppearance
   effect: CareEffect | null
 }
 
 /** One plant in its part of the room, with the animation of its latest care. */
 export function CareScene({
-  width,
-  height,
-  insets,
+  viewport: { width, height, scale, baselineY },
   appearance,
   effect,
   ...backdropProps
@@ -50,8 +40,6 @@ export function CareScene({
     return [{ translateY: -Math.round(hopHeight) }]
   })
 
-  const scale = getPixelScale(SUBJECT_SIZE, { width, height: height - insets.top - insets.bottom })
-  const baselineY = Math.round((height - insets.bottom) / scale) - ROWS_BELOW_POT
   const plantX = Math.floor(width / scale / 2) - PLANT_SIZE / 2
   return (
     <Canvas style={{ width, height }}>

@@ -75,7 +75,8 @@ export const CARE_EFFECTS: Record<CareEffectType, EffectDefinition> = {
     emitters: [
       {
         colors: WATER_COLORS,
-        count: 64,
+        count: 56,
+        size: 2,
         span: [0.13, 0.82],
         from: [43, 24],
         to: [33, 43],
@@ -115,6 +116,17 @@ export const CARE_EFFECTS: Record<CareEffectType, EffectDefinition> = {
         to: [16, 28],
         spread: [14, 20],
         arc: 4,
+      },
+      {
+        colors: MIST_COLORS,
+        count: 44,
+        size: 2,
+        span: [0.12, 0.96],
+        lifetime: 0.36,
+        from: [60, 22],
+        to: [22, 28],
+        spread: [14, 16],
+        arc: 3,
       },
     ],
     hop: FINAL_HOP,

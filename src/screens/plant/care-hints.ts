@@ -31,9 +31,14 @@ export function getCareHint(
       suggestedCare.type === care.type &&
       (suggestedCare.type !== 'treat' || suggestedCare.pest === pest),
   )
-  if (suggestion) return { type: 'suggested', repeatCount: suggestion.repeatCount }
-  if (care.type === 'mist' && mistRemainder && plant.humidity <= mistRemainder.humidity) {
+  const isMistRemaining =
+    care.type === 'mist' && mistRemainder && plant.humidity <= mistRemainder.humidity
+  if (isMistRemaining && !suggestion) {
     return { type: 'suggested', repeatCount: mistRemainder.repeatCount }
   }
-  return { type: wouldOvershoot(plant, care.type) ? 'overshoot' : 'neutral' }
+  // Suggestions are a sequence: water that is right after a repot is too much before it.
+  if (wouldOvershoot(plant, care.type)) return { type: 'overshoot' }
+  return suggestion
+    ? { type: 'suggested', repeatCount: suggestion.repeatCount }
+    : { type: 'neutral' }
 }

@@ -31,7 +31,7 @@ export function useSpeech(plant: Plant): Speech {
   const [remark, setRemark] = useState<{ key: Remark } | null>(null)
   const [tapCount, setTapCount] = useState(0)
   const [hasInteracted, setHasInteracted] = useState(false)
-  const seed = hashText(plant.id)
+  const seed = Math.abs(hashText(plant.id))
 
   const isGreetingDue =
     absence !== null &&

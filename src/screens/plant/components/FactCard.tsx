@@ -17,7 +17,7 @@ export function FactCard({ plant }: { plant: Plant }): ReactElement {
   const [offset, setOffset] = useState(0)
   const facts = getSpecies(plant.speciesId).factKeys.map((key) => t(`species:${key}`))
   const getFact = (factOffset: number): string =>
-    facts[(hashText(date) + factOffset) % facts.length] ?? ''
+    facts[(Math.abs(hashText(date)) + factOffset) % facts.length] ?? ''
 
   function showNextFact(): void {
     setOffset(offset + 1)

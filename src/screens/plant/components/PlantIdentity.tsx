@@ -9,9 +9,6 @@ import { getMood } from '@/domain/mood'
 import type { Mood, Plant } from '@/domain/plant'
 import type { Accent } from '@/theme/color-names'
 
-/** Longer names take the smaller type. */
-const MAX_DISPLAY_NAME_LENGTH = 12
-
 const MOOD_ACCENTS: Record<Mood, Accent | 'neutral'> = {
   thriving: 'primary',
   content: 'primary',
@@ -30,20 +27,24 @@ const MOOD_ACCENTS: Record<Mood, Accent | 'neutral'> = {
   wilted: 'neutral',
 }
 
+/** A longer name takes smaller type, so that the mood badge stays on its line. */
+function getNameVariant(name: string): 'display' | 'title' | 'heading' {
+  if (name.length <= 10) return 'display'
+  return name.length <= 14 ? 'title' : 'heading'
+}
+
 export function PlantIdentity({ plant }: { plant: Plant }): ReactElement {
   const { t } = useTranslation(['plant', 'common', 'species'])
   const mood = getMood(plant)
   return (
     <View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text
-          role="heading"
-          variant={plant.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
-          className="max-w-full"
-        >
+        <Text role="heading" variant={getNameVariant(plant.name)} className="max-w-full">
           {plant.name}
         </Text>
-        <Badge label={t(`common:moods.${mood}`)} accent={MOOD_ACCENTS[mood]} size="large" />
+        <View testID="mood-badge" className="max-w-full">
+          <Badge label={t(`common:moods.${mood}`)} accent={MOOD_ACCENTS[mood]} size="large" />
+        </View>
       </View>
       <View className="flex-row flex-wrap items-center gap-x-2">
         <Text variant="label" color="muted">

@@ -1,6 +1,5 @@
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useRef, useState } from 'react'
 import type Animated from 'react-native-reanimated'
-import { useAnimatedRef } from 'react-native-reanimated'
 import type { Plant } from '@/domain/plant'
 import { usePlantActions } from '../use-plant-actions'
 import { useSpeech } from '../use-speech'
@@ -19,7 +18,7 @@ interface PlantViewProps {
 export function PlantView({ plant, onDelete }: PlantViewProps): ReactElement {
   const speech = useSpeech(plant)
   const actions = usePlantActions(plant, speech)
-  const scrollRef = useAnimatedRef<Animated.ScrollView>()
+  const scrollRef = useRef<Animated.ScrollView>(null)
   const [modal, setModal] = useState<PlantMenuModal | 'move' | null>(null)
 
   function openModal(nextModal: PlantMenuModal | 'move'): void {

@@ -1,11 +1,7 @@
-import { type ReactElement, type ReactNode, useState } from 'react'
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
-import Animated, {
-  type AnimatedRef,
-  useAnimatedScrollHandler,
-  useSharedValue,
-} from 'react-native-reanimated'
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { SpeechBubble } from '@/components/SpeechBubble'
 import { useBottomInset } from '@/components/ui/bottom-inset'
@@ -15,12 +11,13 @@ import { getAppearance } from '@/domain/appearance'
 import type { Plant } from '@/domain/plant'
 import { CareScene } from '@/graphics/care/CareScene'
 import type { CareEffect } from '@/graphics/care/care-effects'
+import { getCareViewport, getFoliageTop } from '@/graphics/care/care-geometry'
 import { FloatingHeader, HEADER_HEIGHT } from './FloatingHeader'
 
 /** The scene continues behind the panel's round corners. */
 const PANEL_RADIUS = 32
 /** The panel's height down to the last meter, with one row of treatments. */
-const PANEL_CORE_HEIGHT = 470
+const PANEL_CORE_HEIGHT = 484
 const MIN_SCENE_HEIGHT = 256
 const MAX_SCENE_HEIGHT = 560
 
@@ -28,7 +25,7 @@ interface SceneLayoutProps {
   plant: Plant
   speechText: string
   effect: CareEffect | null
-  scrollRef: AnimatedRef<Animated.ScrollView>
+  scrollRef: Ref<Animated.ScrollView>
   onPlantPress(): void
   onMorePress(): void
   children: ReactNode
@@ -48,8 +45,8 @@ export function SceneLayout({
   const { top: topInset } = useSafeAreaInsets()
   const bottomInset = useBottomInset()
   const ambience = useRoomAmbience()
-  const { height: windowHeight } = useWindowDimensions()
-  const [width, setWidth] = useState(0)
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions()
+  const [width, setWidth] = useState(windowWidth)
   const scrollY = useSharedValue(0)
   const handleScroll = useAnimatedScrollHandler((event) => scrollY.set(event.contentOffset.y))
 
@@ -58,25 +55,24 @@ export function SceneLayout({
     MAX_SCENE_HEIGHT,
     Math.max(MIN_SCENE_HEIGHT + topInset, windowHeight - PANEL_CORE_HEIGHT),
   )
+  const viewport = getCareViewport(width, sceneHeight + PANEL_RADIUS, {
+    top: topInset + HEADER_HEIGHT,
+    bottom: PANEL_RADIUS,
+  })
   return (
     <Screen layout="bleed">
       <View
         aria-hidden
         style={StyleSheet.absoluteFill}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        testID="plant-scene"
       >
-        {width > 0 && (
-          <CareScene
-            {...ambience}
-            width={width}
-            height={sceneHeight + PANEL_RADIUS}
-            insets={{ top: topInset + HEADER_HEIGHT, bottom: PANEL_RADIUS }}
-            placement={plant.placement}
-            appearance={appearance}
-            effect={effect}
-          />
-        )}
+        <CareScene
+          {...ambience}
+          viewport={viewport}
+          placement={plant.placement}
+          appearance={appearance}
+          effect={effect}
+        />
       </View>
       <FloatingHeader
         title={plant.name}
@@ -104,9 +100,14 @@ export function SceneLayout({
           onPress={() => onPlantPress()}
           testID="plant-sprite"
           className="px-[68px]"
-          style={{ minHeight: sceneHeight, paddingTop: topInset + 12 }}
+          style={{ minHeight: sceneHeight }}
         >
-          <SpeechBubble text={speechText} />
+          <View
+            className="justify-end"
+            style={{ minHeight: getFoliageTop(viewport, plant.stage), paddingTop: topInset + 12 }}
+          >
+            <SpeechBubble text={speechText} />
+          </View>
         </Pressable>
         <View
           className="grow gap-3 rounded-t-card bg-background px-5 pt-4"

@@ -15,7 +15,7 @@ interface TreatmentButtonProps {
   label: string
   detail: string
   picture: ReactNode
-  /** Shown beside the action's name. */
+  /** Shown under `detail`. */
   marks?: ReactNode
   hint: CareHint
   onPress(): void
@@ -42,7 +42,7 @@ export function TreatmentButton({
       aria-valuetext={hintDescription}
       testID={`care-${careType}`}
       onPress={() => onPress()}
-      className="min-h-[52px] grow flex-row items-center gap-2 rounded-[20px] border-2 px-2.5 py-1 active:opacity-70"
+      className="min-h-[52px] grow flex-row items-center gap-2 rounded-[20px] border-2 px-3 pt-0.5 pb-1.5 active:opacity-70"
       style={{
         flexBasis: MIN_WIDTH * fontScale,
         backgroundColor: colors[`${accent}Tint`],
@@ -51,13 +51,12 @@ export function TreatmentButton({
     >
       {picture}
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center gap-x-1">
-          <Text variant="label" weight="bold" color={accent}>
-            {t(`care.${careType}`)}
-          </Text>
-          {marks}
-        </View>
+        <Text variant="label" weight="bold" color={accent}>
+          {t(`care.${careType}`)}
+        </Text>
+
         <Text variant="caption">{detail}</Text>
+        {marks}
       </View>
       <HintMark hint={hint} />
     </Pressable>

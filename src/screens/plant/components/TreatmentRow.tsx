@@ -14,11 +14,11 @@ const SEVERITY_LEVELS = Array.from({ length: MAX_SEVERITY }, (_, index) => index
 
 function SeverityMarks({ severity }: { severity: number }): ReactElement {
   return (
-    <View className="flex-row items-center gap-0.5">
+    <View className="mt-0.5 max-w-24 flex-row gap-0.5">
       {SEVERITY_LEVELS.map((level) => (
         <View
           key={level}
-          className={`h-[7px] w-[7px] rounded-full border border-pest ${level <= severity ? 'bg-pest' : ''}`}
+          className={`h-1.5 flex-1 rounded-full border border-pest ${level <= severity ? 'bg-pest' : ''}`}
         />
       ))}
     </View>

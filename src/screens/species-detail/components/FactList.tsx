@@ -11,7 +11,7 @@ export function FactList({ species }: { species: Species }): ReactElement {
   const { t } = useTranslation(['speciesDetail', 'species'])
   return (
     <Section title={t('factsTitle')}>
-      <Card radius="row" accent="gold" className="gap-3">
+      <Card radius="row" accent="gold" className="gap-3" testID="fact-list">
         {species.factKeys.map((key) => (
           <View key={key} className="flex-row gap-2.5">
             <Icon name="lightbulb" size={20} color="gold" />

@@ -13,7 +13,7 @@ export function ToxicityCard({ species }: { species: Species }): ReactElement {
   const { t } = useTranslation(['speciesDetail', 'species'])
   return (
     <Section title={t('toxicity.title')}>
-      <Card radius="row" className="gap-3">
+      <Card radius="row" className="gap-3" testID="toxicity-card">
         <View className="flex-row gap-2">
           {(['cat', 'dog'] as const).map((petId) => {
             const isToxic = isToxicTo(species.id, petId)
