@@ -47,3 +47,7 @@ export function createPlantStates(now: number): GameState {
   const plants = plantOverrides.map((overrides) => createEstablishedPlant(overrides, now))
   return createTestState({ plants }, now)
 }
+
+export function createPausedPlantStates(now: number): GameState {
+  return { ...createPlantStates(now), pausedUntil: now + 7 * DAY_MS }
+}

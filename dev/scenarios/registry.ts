@@ -1,9 +1,11 @@
 import type { GameState } from '@/domain/game-state'
 import { createEmptyShelf } from './empty-shelf'
+import { createFirstAdoption } from './first-adoption'
 import { createFreshInstall } from './fresh-install'
 import { createNibbled } from './nibbled'
 import { createOneSeedling } from './one-seedling'
-import { createPlantStates } from './plant-states'
+import { createPausedPlantStates, createPlantStates } from './plant-states'
+import { createAllNotices, createAllWilted, createPaused } from './shelf-states'
 import { createShowcase } from './showcase'
 import { createThousandPlants } from './thousand-plants'
 import { createTrouble } from './trouble'
@@ -11,11 +13,16 @@ import { createTrouble } from './trouble'
 export const SCENARIOS = {
   'fresh-install': createFreshInstall,
   'empty-shelf': createEmptyShelf,
+  'first-adoption': createFirstAdoption,
   'one-seedling': createOneSeedling,
   showcase: createShowcase,
   trouble: createTrouble,
   'plant-states': createPlantStates,
+  'plant-states-paused': createPausedPlantStates,
   nibbled: createNibbled,
+  'all-notices': createAllNotices,
+  'all-wilted': createAllWilted,
+  paused: createPaused,
   'thousand-plants': createThousandPlants,
 } satisfies Record<string, (now: number) => GameState>
 

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test'
 import type { Shot } from '../shot'
+import { createPresses } from '../steps'
 
 const route = '/room'
 const TOOLBAR_INDEXES = { wallpaper: 0, lamp: 1, pet: 2, decor: 3 }
@@ -7,12 +8,6 @@ const TOOLBAR_INDEXES = { wallpaper: 0, lamp: 1, pet: 2, decor: 3 }
 function createToolbarPress(tool: keyof typeof TOOLBAR_INDEXES): (page: Page) => Promise<void> {
   return (page) =>
     page.getByTestId('room-toolbar').getByRole('button').nth(TOOLBAR_INDEXES[tool]).click()
-}
-
-function createPresses(...testIds: string[]): (page: Page) => Promise<void> {
-  return async (page) => {
-    for (const testId of testIds) await page.getByTestId(testId).click()
-  }
 }
 
 export const shots: Shot[] = [
