@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/root/NotFoundScreen'
+export { ShelfScreen as default } from '@/screens/shelf/ShelfScreen'

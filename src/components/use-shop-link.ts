@@ -1,5 +1,6 @@
 import { router } from 'expo-router'
 import { useRef } from 'react'
+import type { ItemId } from '@/content/items'
 
 interface ShopLink {
   openShop(): void
@@ -7,8 +8,11 @@ interface ShopLink {
   onClosed(): void
 }
 
-/** Lets a modal lead to the Shop: `openShop` calls `onClose`, and navigation follows the exit. */
-export function useShopLink(onClose: () => void): ShopLink {
+/**
+ * Lets a modal lead to the Shop, with `itemId` open if given. `openShop` calls `onClose`, and
+ * navigation follows the exit.
+ */
+export function useShopLink(onClose: () => void, itemId?: ItemId): ShopLink {
   const isRequested = useRef(false)
   return {
     openShop(): void {
@@ -18,8 +22,9 @@ export function useShopLink(onClose: () => void): ShopLink {
     onClosed(): void {
       if (!isRequested.current) return
       isRequested.current = false
-      if (router.canDismiss()) router.dismissTo('/shop')
-      else router.navigate('/shop')
+      const href = itemId ? (`/shop?item=${itemId}` as const) : '/shop'
+      if (router.canDismiss()) router.dismissTo(href)
+      else router.navigate(href)
     },
   }
 }
