@@ -1,5 +1,7 @@
+import { createFakeNotifier } from '@test/fakes/notifier'
 import { createDeviceServices } from '@/services/device/create-device-services'
 import type { Services } from '@/services/services'
+import { browserBackupFiles } from './browser-backup-files'
 import type { DevEnvironment } from './dev-environment'
 import type { LaunchOptions } from './launch-options'
 import { registerDevApp } from './register-dev-app'
@@ -11,7 +13,11 @@ declare global {
 
 /** Replaces the device services that do not work in a browser. */
 function createBrowserServices(): Services {
-  return { ...createDeviceServices() }
+  return {
+    ...createDeviceServices(),
+    backupFiles: browserBackupFiles,
+    notifier: createFakeNotifier({ getTime: Date.now }, 'undetermined'),
+  }
 }
 
 export async function startBrowserPreview(launchOptions: LaunchOptions): Promise<void> {

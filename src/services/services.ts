@@ -1,6 +1,8 @@
 import type { SQLiteDatabase } from 'expo-sqlite'
 import type { RandomSource } from '@/domain/random'
+import type { BackupFiles } from './backup-files'
 import type { Billing } from './billing'
+import type { Notifier } from './notifier'
 
 export interface Clock {
   /** The device time in epoch milliseconds. */
@@ -64,6 +66,8 @@ export interface Services {
   network: Network
   speciesPhotos: SpeciesPhotos
   billing: Billing
+  backupFiles: BackupFiles
+  notifier: Notifier
   haptics: FeedbackPlayer
   sound: FeedbackPlayer
 }

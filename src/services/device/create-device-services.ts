@@ -5,7 +5,9 @@ import { getLocales } from 'expo-localization'
 import { openDatabaseAsync } from 'expo-sqlite'
 import { AppState } from 'react-native'
 import type { AppLifecycle, Services } from '../services'
+import { deviceBackupFiles } from './backup-files'
 import { deviceHaptics } from './haptics'
+import { deviceNotifier } from './notifier'
 import { createDeviceSound } from './sound'
 import { unreachableBilling } from './unreachable-billing'
 
@@ -35,6 +37,8 @@ export function createDeviceServices(): Services {
     network: { isOnline: async () => (await NetInfo.fetch()).isConnected === true },
     speciesPhotos: { get: async () => null },
     billing: unreachableBilling,
+    backupFiles: deviceBackupFiles,
+    notifier: deviceNotifier,
     haptics: deviceHaptics,
     sound: createDeviceSound(),
   }
