@@ -69,6 +69,8 @@ export interface Visit {
 export const ALERT_TYPES = ['health', 'thirst', 'hunger', 'bugs', 'missYou'] as const
 export type AlertType = (typeof ALERT_TYPES)[number]
 
+export const DEFAULT_QUIET_HOURS = { quietStart: '22:00', quietEnd: '08:00' }
+
 export interface Settings {
   language: Language
   /** `#RRGGBB`. */
@@ -172,8 +174,7 @@ export function createGameState({ now, seed, language, hemisphere }: NewGameOpti
       hemisphere,
       isSoundOn: true,
       notify: { health: true, thirst: true, hunger: true, bugs: true, missYou: true },
-      quietStart: '22:00',
-      quietEnd: '08:00',
+      ...DEFAULT_QUIET_HOURS,
       isFirstRunComplete: false,
       isAlertPrimerAnswered: false,
     },

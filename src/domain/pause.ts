@@ -1,9 +1,17 @@
 import { type ActionResult, acceptAction, refuseAction } from './action'
+import { getStartOfDate, type LocalDate } from './calendar'
 import { checkpointPlants } from './checkpoint'
 import type { GameState } from './game-state'
 
 /** The `pausedUntil` of a pause that lasts until it is turned off: the year 9000. */
 export const PAUSED_INDEFINITELY = Date.UTC(9000, 0, 1)
+
+const PAUSE_END_HOUR = 12
+
+/** The `pausedUntil` of a pause that lasts until `date`: local noon. */
+export function getPauseEndTime(date: LocalDate): number {
+  return new Date(getStartOfDate(date)).setHours(PAUSE_END_HOUR)
+}
 
 export function isPaused({
   pausedUntil,

@@ -27,6 +27,8 @@ export interface WriteFailure {
 
 export interface GameSnapshot {
   game: GameState
+  /** Counts the changes to `game` that are not ticks: actions and replaced saves. */
+  editCount: number
   absence: Absence | null
   writeFailure: WriteFailure | null
 }
@@ -66,6 +68,7 @@ export function createGameStore(
 ): GameStore {
   const { getState, getInitialState, setState, subscribe } = createStore<GameSnapshot>(() => ({
     game: initialGame,
+    editCount: 0,
     absence: null,
     writeFailure: null,
   }))
@@ -138,7 +141,7 @@ export function createGameStore(
       reportWriteFailure(error, () => dispatch(action, params, onSuccess))
       return { ok: false, reason: 'writeFailed' }
     }
-    setState({ game: result.state })
+    setState({ game: result.state, editCount: getState().editCount + 1 })
     onSuccess?.(result)
     return result
   }
@@ -159,7 +162,7 @@ export function createGameStore(
     replaceSave(save: Save): void {
       repository.replaceSave(save)
       lastTickDeviceTime = Number.NEGATIVE_INFINITY
-      setState({ game: save.state, absence: null })
+      setState({ game: save.state, editCount: getState().editCount + 1, absence: null })
       saveClock()
     },
   }

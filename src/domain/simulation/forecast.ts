@@ -20,6 +20,7 @@ export interface Forecast {
   rootRotAt: number | null
   nextStageAt: number | null
   deathAt: number | null
+  departureAt: number | null
 }
 
 /** Water would restart a root rot cure, so a plant with root rot never counts as thirsty. */
@@ -79,6 +80,7 @@ function runForecast(
     rootRotAt: findEventTime(events, 'rootRotStarted'),
     nextStageAt: findEventTime(events, 'grew'),
     deathAt: findEventTime(events, 'died'),
+    departureAt: findEventTime(events, 'departed'),
   }
 }
 

@@ -1,11 +1,17 @@
 import type { ReactElement } from 'react'
 import { ToastHost } from '@/components/ui/toast'
+import { AlertPrimer } from '@/screens/alerts/AlertPrimer'
+import { AlertTapHandler } from '@/screens/alerts/AlertTapHandler'
+import { CoinGrantToast } from '@/screens/shop/components/CoinGrantToast'
 
 /** What can appear over any screen once first run is complete. Modals queue in this order. */
 export function GlobalOverlays(): ReactElement {
   return (
     <>
+      <AlertPrimer />
+      <AlertTapHandler />
       <ToastHost />
+      <CoinGrantToast />
     </>
   )
 }

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react'
 import { ModalHost } from '@/components/ui/modal-queue'
 import { FirstRunScreen } from '@/screens/first-run/FirstRunScreen'
+import { AlertsProvider } from '@/store/alerts/alerts-context'
 import { useGame, useWriteFailure } from '@/store/game-context'
+import { PurchaseStoreProvider } from '@/store/purchases-context'
 import { GlobalOverlays } from '../GlobalOverlays'
 import { AppearanceProvider } from './AppearanceProvider'
 import { RenderErrorBoundary } from './RenderErrorBoundary'
@@ -26,10 +28,12 @@ export function GameShell(): ReactElement {
       >
         <RenderErrorBoundary>
           {isFirstRunComplete ? (
-            <>
-              <RootStack />
-              <GlobalOverlays />
-            </>
+            <AlertsProvider>
+              <PurchaseStoreProvider>
+                <RootStack />
+                <GlobalOverlays />
+              </PurchaseStoreProvider>
+            </AlertsProvider>
           ) : (
             <FirstRunScreen />
           )}
