@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/root/NotFoundScreen'
+export { ShopScreen as default } from '@/screens/shop/ShopScreen'

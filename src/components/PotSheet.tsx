@@ -30,6 +30,7 @@ export function PotSheet({ plantId, onClose }: PotSheetProps): ReactElement {
       onClose={onClose}
       title={t('potSheet.title', { name: plant?.name ?? '' })}
       subtitle={t('potSheet.subtitle')}
+      kind="pot"
       hasShopLink={pots.length < getItemsOfKind('pot').length}
     >
       {plant &&

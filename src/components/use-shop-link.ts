@@ -1,6 +1,9 @@
 import { router } from 'expo-router'
 import { useRef } from 'react'
-import type { ItemId } from '@/content/items'
+import type { ItemId, ItemKind } from '@/content/items'
+
+/** An item to open, or a kind of item to list. */
+type ShopTarget = ItemId | { kind: ItemKind }
 
 interface ShopLink {
   openShop(): void
@@ -9,10 +12,10 @@ interface ShopLink {
 }
 
 /**
- * Lets a modal lead to the Shop, with `itemId` open if given. `openShop` calls `onClose`, and
+ * Lets a modal lead to the Shop, at `target` if given. `openShop` calls `onClose`, and
  * navigation follows the exit.
  */
-export function useShopLink(onClose: () => void, itemId?: ItemId): ShopLink {
+export function useShopLink(onClose: () => void, target?: ShopTarget): ShopLink {
   const isRequested = useRef(false)
   return {
     openShop(): void {
@@ -22,7 +25,10 @@ export function useShopLink(onClose: () => void, itemId?: ItemId): ShopLink {
     onClosed(): void {
       if (!isRequested.current) return
       isRequested.current = false
-      const href = itemId ? (`/shop?item=${itemId}` as const) : '/shop'
+      const href = {
+        pathname: '/shop',
+        params: typeof target === 'string' ? { item: target } : target,
+      }
       if (router.canDismiss()) router.dismissTo(href)
       else router.navigate(href)
     },

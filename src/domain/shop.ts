@@ -1,13 +1,24 @@
-import { getItem, type Item, type ItemId } from '@/content/items'
-import { DECOR_SLOT_IDS, DECOR_SLOTS } from '@/content/room-slots'
+import { type DecorZone, getItem, type Item, type ItemId } from '@/content/items'
+import { DECOR_SLOT_IDS, DECOR_SLOTS, type DecorSlotId } from '@/content/room-slots'
 import { getSpecies } from '@/content/species'
 import { type ActionResult, acceptAction, refuseAction } from './action'
 import { checkpointPlants } from './checkpoint'
-import type { GameState } from './game-state'
+import type { GameState, Room } from './game-state'
 import { isItemOwned } from './inventory'
 import { setRoom } from './room-layout'
 
 export type ItemStatus = 'owned' | 'lampRequired' | 'insufficientCoins' | 'available'
+
+export function getMissingCoins({ coins }: Pick<GameState, 'coins'>, itemId: ItemId): number {
+  return Math.max(0, getItem(itemId).priceCoins - coins)
+}
+
+export function findFreeDecorSlot(
+  decorSlots: Room['decorSlots'],
+  zone: DecorZone,
+): DecorSlotId | undefined {
+  return DECOR_SLOT_IDS.find((slotId) => DECOR_SLOTS[slotId].zone === zone && !decorSlots[slotId])
+}
 
 /** A bright species needs the lamp in winter, so its unlock needs the lamp first. */
 export function getItemStatus(
@@ -18,7 +29,7 @@ export function getItemStatus(
   if (isItemOwned(state, itemId)) return 'owned'
   const needsLamp = item.kind === 'species' && getSpecies(item.id).lightNeed === 'bright'
   if (needsLamp && !isItemOwned(state, 'grow-lamp')) return 'lampRequired'
-  return item.priceCoins > state.coins ? 'insufficientCoins' : 'available'
+  return getMissingCoins(state, itemId) > 0 ? 'insufficientCoins' : 'available'
 }
 
 /** Buys an item and puts it to use. A pet waits for `choosePet`, which has the toxic warning. */
@@ -45,9 +56,7 @@ function installItem(state: GameState, item: Item): GameState {
     case 'humidifier':
       return checkpointPlants(state)
     case 'decor': {
-      const slotId = DECOR_SLOT_IDS.find(
-        (id) => DECOR_SLOTS[id].zone === item.zone && !room.decorSlots[id],
-      )
+      const slotId = findFreeDecorSlot(room.decorSlots, item.zone)
       if (!slotId) return state
       return setRoom(state, { ...room, decorSlots: { ...room.decorSlots, [slotId]: item.id } })
     }

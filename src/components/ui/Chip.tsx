@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react'
-import { Pressable, ScrollView } from 'react-native'
+import type { ReactElement, ReactNode, Ref } from 'react'
+import { Pressable, ScrollView, type ScrollViewInstance } from 'react-native'
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
 
@@ -38,10 +38,16 @@ export function Chip({
   )
 }
 
+interface ChipRowProps {
+  ref?: Ref<ScrollViewInstance>
+  children: ReactNode
+}
+
 /** Scrolls sideways through the 20-point gutters of its parent. */
-export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+export function ChipRow({ ref, children }: ChipRowProps): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -29,7 +29,7 @@ interface MoveSheetProps {
 export function MoveSheet({ plant, isVisible, onMove, onClose }: MoveSheetProps): ReactElement {
   const { t } = useTranslation(['plant', 'common'])
   const environment = useEnvironment()
-  const { openShop, onClosed } = useShopLink(onClose)
+  const { openShop, onClosed } = useShopLink(onClose, 'grow-lamp')
   const band = getComfortBands(plant.speciesId).light
   const isLampOff = environment.hasLamp && !environment.isLampOn
 

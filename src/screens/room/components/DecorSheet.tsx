@@ -24,6 +24,7 @@ export function DecorSheet({ isVisible, onClose, onSelect }: DecorSheetProps): R
       onClose={onClose}
       title={t('decorSheet.title')}
       subtitle={decor.length > 0 ? t('decorSheet.subtitle') : undefined}
+      kind="decor"
       hasShopLink={decor.length < getItemsOfKind('decor').length}
     >
       {decor.length === 0 && (

@@ -8,7 +8,7 @@ import { PixelIcon } from '@/graphics/sprites/PixelIcon'
 /** Leads a player who does not own the grow lamp to the Shop. */
 export function LampDialog({ isVisible, onClose }: ModalControlProps): ReactElement {
   const { t } = useTranslation(['room', 'common'])
-  const { openShop, onClosed } = useShopLink(onClose)
+  const { openShop, onClosed } = useShopLink(onClose, 'grow-lamp')
   return (
     <ConfirmDialog
       isVisible={isVisible}

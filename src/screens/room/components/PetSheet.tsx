@@ -22,7 +22,7 @@ export function PetSheet({ isVisible, onClose, onSelect }: PetSheetProps): React
   const { t } = useTranslation(['room', 'items'])
   const currentId = useGame((game) => game.room.petId)
   const ownedPets = useOwnedItems('pet')
-  const { openShop, onClosed } = useShopLink(onClose)
+  const { openShop, onClosed } = useShopLink(onClose, { kind: 'pet' })
 
   function selectPet(petId: PetId | null): void {
     onClose()

@@ -19,6 +19,7 @@ export function WallpaperSheet({ isVisible, onClose }: ModalControlProps): React
       isVisible={isVisible}
       onClose={onClose}
       title={t('wallpaperSheet.title')}
+      kind="wallpaper"
       hasShopLink={wallpapers.length < getItemsOfKind('wallpaper').length}
     >
       {wallpapers.map(({ id: wallpaperId }) => (
