@@ -2,10 +2,12 @@ import type { GameState } from '@/domain/game-state'
 import { createEmptyShelf } from './empty-shelf'
 import { createFirstAdoption } from './first-adoption'
 import { createFreshInstall } from './fresh-install'
+import { createCelebrations, createMemorial } from './garden-history'
 import { createNibbled } from './nibbled'
 import { createOneSeedling } from './one-seedling'
 import { createPausedPlantStates, createPlantStates } from './plant-states'
 import { createAllNotices, createAllWilted, createPaused } from './shelf-states'
+import { createShopper } from './shopper'
 import { createShowcase } from './showcase'
 import { createThousandPlants } from './thousand-plants'
 import { createTrouble } from './trouble'
@@ -16,6 +18,7 @@ export const SCENARIOS = {
   'first-adoption': createFirstAdoption,
   'one-seedling': createOneSeedling,
   showcase: createShowcase,
+  shopper: createShopper,
   trouble: createTrouble,
   'plant-states': createPlantStates,
   'plant-states-paused': createPausedPlantStates,
@@ -23,6 +26,8 @@ export const SCENARIOS = {
   'all-notices': createAllNotices,
   'all-wilted': createAllWilted,
   paused: createPaused,
+  celebrations: createCelebrations,
+  memorial: createMemorial,
   'thousand-plants': createThousandPlants,
 } satisfies Record<string, (now: number) => GameState>
 

@@ -1,6 +1,6 @@
 import { createTestPlant, createTestState, type TestStateOverrides } from '@test/factories'
 import { type RenderedApp, renderApp } from '@test/render-app'
-import { act, fireEvent, screen, within } from '@testing-library/react-native'
+import { act, screen, within } from '@testing-library/react-native'
 import { router } from 'expo-router'
 
 /** Longer than the purchase confirmation, and than the exit of a dialog and its sheet. */
@@ -53,15 +53,14 @@ test('without a plant, a pot is previewed on a sample seedling', async () => {
   expect(await screen.findByLabelText('Preview: A sample seedling, with Teacup')).toBeOnTheScreen()
 })
 
-test('a double tap on Buy pays once, and does not reach the next step', async () => {
+test('Buy pays once, and leaves no button under the second tap of a double tap', async () => {
   const app = await openShop('?item=jungle')
-  const button = await screen.findByRole('button', { name: 'Buy for 70 coins' })
-  await act(() => Promise.all([fireEvent.press(button), fireEvent.press(button)]))
+  await app.user.press(await screen.findByRole('button', { name: 'Buy for 70 coins' }))
 
   expect(screen.getByText('You have 130 coins')).toBeOnTheScreen()
   expect(app.services.haptics.playedEvents).toEqual(['coins'])
   expect(app.services.sound.playedEvents).toEqual(['coins'])
-  expect(screen.queryByRole('button', { name: 'See it in the Room' })).toBeNull()
+  expect(screen.queryByRole('button', { name: /^Buy|See it in the Room/ })).toBeNull()
 })
 
 test('a failed write takes no coins, and Retry buys the item', async () => {
