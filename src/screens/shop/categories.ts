@@ -3,11 +3,11 @@ import { ITEMS, type Item, type ItemKind } from '@/content/items'
 import type { Accent } from '@/theme/color-names'
 
 export const CATEGORY_STYLES = {
-  pots: { icon: 'local-florist', accent: 'feed' },
+  pots: { icon: 'local-florist', accent: 'mist' },
   wallpapers: { icon: 'wallpaper', accent: 'wipe' },
   decor: { icon: 'chair', accent: 'water' },
   equipment: { icon: 'lightbulb', accent: 'light' },
-  pets: { icon: 'pets', accent: 'mist' },
+  pets: { icon: 'pets', accent: 'health' },
   species: { icon: 'auto-awesome', accent: 'primary' },
   coins: { icon: 'savings', accent: 'gold' },
 } satisfies Record<string, { icon: IconName; accent: Accent }>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Badge } from '@/components/ui/Badge'
 import { Text } from '@/components/ui/Text'
-import type { ItemId } from '@/content/items'
+import { getItem, type ItemId } from '@/content/items'
 import { getItemStatus, getMissingCoins } from '@/domain/shop'
 import { useGame } from '@/store/game-context'
 
@@ -20,7 +20,11 @@ export function WalletSummary({ itemId }: { itemId: ItemId }): ReactElement {
       </Text>
       {status === 'owned' && <Badge label={t('tile.owned')} icon="check" />}
       {status === 'lampRequired' && (
-        <Badge label={t('tile.lampRequired')} icon="lock" accent="warning" />
+        <Badge
+          label={t('common:coins.amount', { count: getItem(itemId).priceCoins })}
+          icon="lock"
+          accent="warning"
+        />
       )}
       {status === 'insufficientCoins' && (
         <Badge label={t('notes.missing', { count: missingCoins })} accent="warning" />
