@@ -1,0 +1,71 @@
+import { createTestState } from '@test/factories'
+import { SPECIES_IDS } from '@/content/species'
+import { DAY_MS } from '@/domain/calendar'
+import type { GameState } from '@/domain/game-state'
+import { DAMAGE_CAUSES, type Plant } from '@/domain/plant'
+import { pickOption } from '@/domain/random'
+import { createCollection, createEstablishedPlant } from './established-plant'
+
+const PLANT_NAMES = ['Fernando', 'Bartholomew Leafwick', 'Opal', 'Pip', 'Lulu', 'Monty', 'Ziggy']
+
+function createDepartedRescue(now: number): Plant {
+  return createEstablishedPlant(
+    {
+      id: 'departed',
+      speciesId: 'spider-plant',
+      name: 'Scruff',
+      personality: 'grumpy',
+      stage: 2,
+      status: 'departed',
+      isRescue: true,
+      endedAt: now - DAY_MS / 2,
+    },
+    now,
+  )
+}
+
+/** One queued celebration of each type. */
+export function createCelebrations(now: number): GameState {
+  const plants = [
+    createDepartedRescue(now),
+    createEstablishedPlant(
+      { id: 'grown', speciesId: 'monstera', name: 'Monty', personality: 'dramatic' },
+      now,
+    ),
+    createEstablishedPlant(
+      { id: 'blooming', speciesId: 'moth-orchid', name: 'Opal', blooming: true },
+      now,
+    ),
+  ]
+  const celebrations = [
+    { type: 'departed', plantId: 'departed' },
+    { type: 'grew', plantId: 'grown' },
+    { type: 'bloomed', plantId: 'blooming' },
+  ] as const
+  return createTestState(
+    { plants, celebrations, progress: { collection: createCollection(plants) } },
+    now,
+  )
+}
+
+/** A departed rescue, and one dead plant for each damage cause, with the cause as its id. */
+export function createMemorial(now: number): GameState {
+  const deadPlants = DAMAGE_CAUSES.map((cause, index) => {
+    const fraction = index / DAMAGE_CAUSES.length
+    const endedAt = now - (index + 1) * DAY_MS
+    return createEstablishedPlant(
+      {
+        id: cause,
+        speciesId: pickOption(SPECIES_IDS, fraction),
+        name: pickOption(PLANT_NAMES, fraction),
+        status: 'dead',
+        health: 0,
+        healthHistory: [100, 100, 96, 98, 100, 91, 84, 88, 70, 46, 22],
+        damage: { [cause]: 100 },
+        lastTickAt: endedAt,
+      },
+      endedAt,
+    )
+  }).map((plant) => ({ ...plant, endedAt: plant.lastTickAt }))
+  return createTestState({ plants: [createDepartedRescue(now), ...deadPlants] }, now)
+}
