@@ -3,17 +3,15 @@ import { createEnvironment, type Environment } from '../environment'
 import { ALERT_TYPES, type AlertType, type GameState } from '../game-state'
 import { PAUSED_INDEFINITELY } from '../pause'
 import type { Plant } from '../plant'
-import { type Forecast, forecastUnattended } from '../simulation/forecast'
+import { forecastUnattended } from '../simulation/forecast'
 import { getAlertType, type PlanContext, type PlannedAlert } from './alert'
 import { applyAlertCaps } from './alert-caps'
 import { createAlertIndex } from './alert-index'
 import { createPlanCache, evictExpiredForecasts, type PlanCache } from './plan-cache'
-import { getPlantAlerts, getPlantEndTime } from './plant-alerts'
+import { getPlantAlerts, getPlantEndTime, type PlantAlert } from './plant-alerts'
 import { deferPastQuietHours } from './quiet-hours'
 
 const MISS_YOU_DELAY_MS = 48 * HOUR_MS
-
-type GetForecast = (plant: Plant) => Forecast
 
 /**
  * The alerts that the device should hold if the player leaves now, soonest first. With a `cache`
@@ -24,37 +22,46 @@ export function planAlerts(
   context: PlanContext,
   cache: PlanCache = createPlanCache(),
 ): PlannedAlert[] {
-  const { settings, pausedUntil } = game
-  if (pausedUntil === PAUSED_INDEFINITELY) return []
+  if (game.pausedUntil === PAUSED_INDEFINITELY) return []
+
+  updatePlanCache(game, context, cache, Number.POSITIVE_INFINITY)
+  const reservedAlerts = game.settings.notify.missYou ? [planMissYou(game, context, cache)] : []
+  return applyAlertCaps(cache.index.getAlertsByDate(), reservedAlerts, context)
+}
+
+/** Plans up to `maxPlantCount` of the stale plants. Returns true if none remains. */
+export function updatePlanCache(
+  game: GameState,
+  { now, lastOpenedAt, deliveredAlerts }: PlanContext,
+  cache: PlanCache,
+  maxPlantCount: number,
+): boolean {
+  const { plants, settings, pausedUntil } = game
+  if (pausedUntil === PAUSED_INDEFINITELY) return true
 
   const environment = createEnvironment(game)
-  validateCache(cache, game, environment, context)
-  const getForecast: GetForecast = (plant) => {
+  validateCache(cache, game, environment, { now, lastOpenedAt })
+  const getLastDeliveryTime = createDeliveryLookup(deliveredAlerts)
+  const plantContext = { settings, pausedUntil, lastOpenedAt, getLastDeliveryTime }
+
+  function planPlant(plant: Plant): PlantAlert[] {
     const entry = cache.forecasts.get(plant.id) ?? {
       forecast: forecastUnattended(plant, environment),
-      createdAt: context.now,
+      createdAt: now,
     }
     cache.forecasts.set(plant.id, entry)
-    return entry.forecast
+    return getPlantAlerts(plant.id, entry.forecast, plantContext)
   }
 
-  const plantContext = {
-    settings,
-    pausedUntil,
-    lastOpenedAt: context.lastOpenedAt,
-    getLastDeliveryTime: createDeliveryLookup(context.deliveredAlerts),
-  }
+  let plantCount = 0
   for (const plantId of cache.stalePlantIds) {
-    const plant = game.plants.get(plantId)
-    cache.index.setPlantAlerts(
-      plantId,
-      plant?.status === 'active' ? getPlantAlerts(plantId, getForecast(plant), plantContext) : [],
-    )
+    if (plantCount >= maxPlantCount) return false
+    const plant = plants.get(plantId)
+    cache.index.setPlantAlerts(plantId, plant?.status === 'active' ? planPlant(plant) : [])
+    cache.stalePlantIds.delete(plantId)
+    plantCount += 1
   }
-  cache.stalePlantIds.clear()
-
-  const reservedAlerts = settings.notify.missYou ? [planMissYou(game, context, getForecast)] : []
-  return applyAlertCaps(cache.index.getAlertsByDate(), reservedAlerts, context)
+  return true
 }
 
 /** Discards the parts of `cache` whose shared inputs have changed. */
@@ -62,7 +69,7 @@ function validateCache(
   cache: PlanCache,
   { plants, settings, pausedUntil }: GameState,
   { minHumidity }: Environment,
-  { now, lastOpenedAt }: PlanContext,
+  { now, lastOpenedAt }: Pick<PlanContext, 'now' | 'lastOpenedAt'>,
 ): void {
   const zoneOffset = new Date(now).getTimezoneOffset()
   const forecastKey = [settings.hemisphere, minHumidity, pausedUntil, zoneOffset].join()
@@ -106,12 +113,13 @@ function createDeliveryLookup(
 function planMissYou(
   { plants, settings, pausedUntil }: GameState,
   { lastOpenedAt }: PlanContext,
-  getForecast: GetForecast,
+  { forecasts }: PlanCache,
 ): PlannedAlert {
   const dueAt = Math.max(lastOpenedAt + MISS_YOU_DELAY_MS, pausedUntil ?? 0)
   const fireAt = deferPastQuietHours(dueAt, settings)
   for (const plant of plants.values()) {
-    if (plant.status === 'active' && getPlantEndTime(getForecast(plant)) > fireAt) {
+    const forecast = forecasts.get(plant.id)?.forecast
+    if (plant.status === 'active' && forecast && getPlantEndTime(forecast) > fireAt) {
       return { kind: 'missYou', fireAt, plantIds: [plant.id] }
     }
   }

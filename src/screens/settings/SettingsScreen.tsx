@@ -18,8 +18,8 @@ export function SettingsScreen(): ReactElement {
       <PermissionBanner />
       <GardenSection />
       <PlantSitterSection />
-      <AlertsSection />
       <AppearanceSection />
+      <AlertsSection />
       <GameSection />
       <BackupSection />
       <AboutSection />

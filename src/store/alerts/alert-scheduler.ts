@@ -1,7 +1,7 @@
 import type { i18n as I18n } from 'i18next'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import { getSpeakerId, type PlannedAlert } from '@/domain/alerts/alert'
-import { planAlerts } from '@/domain/alerts/plan-alerts'
+import { planAlerts, updatePlanCache } from '@/domain/alerts/plan-alerts'
 import { createPlanCache, invalidateEditedPlants } from '@/domain/alerts/plan-cache'
 import { DAY_MS } from '@/domain/calendar'
 import { createI18n } from '@/i18n/create-i18n'
@@ -13,6 +13,8 @@ import { type AlertRequest, type DeviceAlerts, openDeviceAlerts } from './device
 
 /** A session this long counts as opening the app again, so that `missYou` never fires in it. */
 const MAX_SESSION_MS = DAY_MS
+/** The number of forecasts that fits in a frame. */
+const PLANTS_PER_SLICE = 10
 
 type SchedulerServices = Pick<Services, 'notifier' | 'keyValueStorage' | 'clock' | 'appLifecycle'>
 
@@ -33,13 +35,14 @@ export function createAlertScheduler(
 ): AlertScheduler {
   const { notifier, clock, appLifecycle } = services
   const permissionStore = createStore<NotificationPermission | null>(() => null)
+  let isStarted = false
   let isPermissionStale = true
   let cache = createPlanCache()
   let deviceAlerts: DeviceAlerts | undefined
   let text: { i18n: I18n; requests: WeakMap<PlannedAlert, AlertRequest> } | undefined
   let lastOpenedAt = getNow()
   let lastUpdate = Promise.resolve()
-  let flushTimeout: ReturnType<typeof setTimeout> | undefined
+  let updateTimeout: ReturnType<typeof setTimeout> | undefined
 
   /** While the device clock is behind, the game resumes only when that clock reaches game time. */
   function getNow(): number {
@@ -56,7 +59,8 @@ export function createAlertScheduler(
     return text
   }
 
-  async function updateDevice(): Promise<void> {
+  /** With more than `maxPlantCount` plants to plan, it continues after a timeout. */
+  async function updateDevice(maxPlantCount: number): Promise<void> {
     if (isPermissionStale) {
       permissionStore.setState(await notifier.getPermission())
       isPermissionStale = false
@@ -71,7 +75,9 @@ export function createAlertScheduler(
       for (const plantId of plantIds) cache.stalePlantIds.add(plantId)
     }
     const context = { now, lastOpenedAt, deliveredAlerts: deviceAlerts.getDeliveredAlerts() }
-    const alerts = permissionStore.getState() === 'granted' ? planAlerts(game, context, cache) : []
+    const isGranted = permissionStore.getState() === 'granted'
+    if (isGranted && !updatePlanCache(game, context, cache, maxPlantCount)) return scheduleUpdate()
+    const alerts = isGranted ? planAlerts(game, context, cache) : []
 
     await deviceAlerts.applyRequests(
       alerts.map((alert) => {
@@ -85,15 +91,24 @@ export function createAlertScheduler(
     )
   }
 
-  function flush(): Promise<void> {
-    cancelScheduledFlush()
-    lastUpdate = lastUpdate.then(updateDevice).catch(console.warn)
+  function enqueueUpdate(maxPlantCount: number): Promise<void> {
+    cancelScheduledUpdate()
+    lastUpdate = lastUpdate.then(() => updateDevice(maxPlantCount)).catch(console.warn)
     return lastUpdate
   }
 
-  function cancelScheduledFlush(): void {
-    clearTimeout(flushTimeout)
-    flushTimeout = undefined
+  function flush(): Promise<void> {
+    return enqueueUpdate(Number.POSITIVE_INFINITY)
+  }
+
+  /** The timeout lets the screen answer taps before and between slices of planning. */
+  function scheduleUpdate(): void {
+    if (isStarted) updateTimeout ??= setTimeout(() => enqueueUpdate(PLANTS_PER_SLICE), 0)
+  }
+
+  function cancelScheduledUpdate(): void {
+    clearTimeout(updateTimeout)
+    updateTimeout = undefined
   }
 
   function handleStoreChange(snapshot: GameSnapshot, previous: GameSnapshot): void {
@@ -102,15 +117,15 @@ export function createAlertScheduler(
     if (snapshot.editCount !== previous.editCount) {
       invalidateEditedPlants(cache, previous.game, snapshot.game)
     }
-    // The timeout lets the screen answer the tap before planning starts.
-    flushTimeout ??= setTimeout(flush, 0)
+    scheduleUpdate()
   }
 
-  /** Timers do not run in the background, so this flushes at once. */
+  /** Timers do not run in the background, so leaving finishes the whole update at once. */
   function handleLifecycleChange(isForeground: boolean): void {
     lastOpenedAt = getNow()
     isPermissionStale ||= isForeground
-    flush()
+    if (isForeground) enqueueUpdate(PLANTS_PER_SLICE)
+    else flush()
   }
 
   return {
@@ -121,9 +136,11 @@ export function createAlertScheduler(
       cache = createPlanCache()
       const unsubscribeFromStore = store.subscribe(handleStoreChange)
       const unsubscribeFromLifecycle = appLifecycle.subscribe(handleLifecycleChange)
-      flush()
+      isStarted = true
+      enqueueUpdate(PLANTS_PER_SLICE)
       return () => {
-        cancelScheduledFlush()
+        isStarted = false
+        cancelScheduledUpdate()
         unsubscribeFromStore()
         unsubscribeFromLifecycle()
       }
@@ -133,7 +150,7 @@ export function createAlertScheduler(
       await prepareText()
         .then(() => notifier.requestPermission())
         .then((permission) => permissionStore.setState(permission), console.warn)
-      await flush()
+      await enqueueUpdate(PLANTS_PER_SLICE)
     },
   }
 }
