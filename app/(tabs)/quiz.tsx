@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/root/NotFoundScreen'
+export { QuizScreen as default } from '@/screens/quiz/QuizScreen'

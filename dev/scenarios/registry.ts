@@ -1,4 +1,5 @@
 import type { GameState } from '@/domain/game-state'
+import { createQuizStreak, createRescueOffer, createVisitorScenario } from './daily-events'
 import { createEmptyShelf } from './empty-shelf'
 import { createFirstAdoption } from './first-adoption'
 import { createFreshInstall } from './fresh-install'
@@ -28,6 +29,11 @@ export const SCENARIOS = {
   paused: createPaused,
   celebrations: createCelebrations,
   memorial: createMemorial,
+  'quiz-streak': createQuizStreak,
+  'visitor-moth': createVisitorScenario('luna-moth'),
+  'visitor-hedgehog': createVisitorScenario('hedgehog'),
+  'visitor-owl': createVisitorScenario('owl'),
+  'rescue-offer': createRescueOffer,
   'thousand-plants': createThousandPlants,
 } satisfies Record<string, (now: number) => GameState>
 

@@ -3,8 +3,14 @@ import { View } from 'react-native'
 import { useTheme } from '@/theme/theme-context'
 import { Text } from './ui/Text'
 
-/** A plant's line. The tail points down, at the speaker under the bubble's centre. */
-export function SpeechBubble({ text }: { text: string }): ReactElement {
+interface SpeechBubbleProps {
+  text: string
+  /** The horizontal distance in points from the bubble's centre to the speaker. */
+  tailOffset?: number
+}
+
+/** A plant's line. The tail points down, at the speaker. */
+export function SpeechBubble({ text, tailOffset = 0 }: SpeechBubbleProps): ReactElement {
   const { shadows } = useTheme()
   return (
     <View testID="speech-bubble" className="max-w-full items-center self-center">
@@ -15,7 +21,7 @@ export function SpeechBubble({ text }: { text: string }): ReactElement {
       </View>
       <View
         className="-mt-2 h-3.5 w-3.5 bg-card"
-        style={{ borderRadius: 3, transform: [{ rotate: '45deg' }] }}
+        style={{ borderRadius: 3, transform: [{ translateX: tailOffset }, { rotate: '45deg' }] }}
       />
     </View>
   )

@@ -1,7 +1,7 @@
 import { DAY_MS, getLocalDate, type LocalDate } from './calendar'
 
 const TOLERATED_LAG_MS = 2 * DAY_MS
-const LAG_ACCEPTANCE_DELAY_MS = DAY_MS
+export const LAG_ACCEPTANCE_DELAY_MS = DAY_MS
 
 /** Game time. It holds still while the device clock is behind the latest time seen. */
 export interface GameClock {

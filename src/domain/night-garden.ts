@@ -14,6 +14,11 @@ export function findTonightsVisit(state: Pick<GameState, 'visits' | 'clock'>): V
   return state.visits.find((visit) => visit.nightDate === nightDate)
 }
 
+/** The most recent visit whose gift is uncollected. */
+export function findUncollectedVisit({ visits }: Pick<GameState, 'visits'>): Visit | undefined {
+  return visits.filter(({ isCollected }) => !isCollected).pop()
+}
+
 /** Rolls for the visitor once for each opening of the Night Garden. It comes once a night. */
 export function enterNightGarden(
   state: GameState,

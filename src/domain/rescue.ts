@@ -40,11 +40,11 @@ export interface RescueOffer {
   backstoryDraw: number
 }
 
-function hasActiveRescue(state: GameState): boolean {
+export function findActiveRescue(state: GameState): Plant | undefined {
   for (const plant of state.plants.values()) {
-    if (plant.isRescue && plant.status === 'active') return true
+    if (plant.isRescue && plant.status === 'active') return plant
   }
-  return false
+  return undefined
 }
 
 /**
@@ -59,7 +59,7 @@ export function getRescueOffer(state: GameState): RescueOffer | null {
   const dateSeed = hashText(`${seed}/rescue/${date}`)
   const drawRandom = (index: number): number => getSeededRandom(dateSeed, index)
   const isOfferDay = playDayCount === FIRST_OFFER_PLAY_DAY || drawRandom(0) < DAILY_OFFER_CHANCE
-  if (!isOfferDay || hasActiveRescue(state)) return null
+  if (!isOfferDay || findActiveRescue(state)) return null
 
   const speciesIds = SPECIES_IDS.filter((speciesId) => isSpeciesUnlocked(state, speciesId))
   return {

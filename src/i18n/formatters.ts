@@ -11,6 +11,8 @@ export interface Formatters {
   formatLongDate(timestampMs: number): string
   /** "Thursday" */
   formatWeekday(timestampMs: number): string
+  /** "T" */
+  formatNarrowWeekday(timestampMs: number): string
   /** "8:05 PM" */
   formatTime(timestampMs: number): string
   /** "10:00 PM" for the `hh:mm` value "22:00". */
@@ -44,6 +46,7 @@ function createFormatters(language: string, t: I18n['t']): Formatters {
   const dateFormat = createDateFormat({ day: 'numeric', month: 'short' })
   const longDateFormat = createDateFormat({ day: 'numeric', month: 'long', year: 'numeric' })
   const weekdayFormat = createDateFormat({ weekday: 'long' })
+  const narrowWeekdayFormat = createDateFormat({ weekday: 'narrow' })
   const timeFormat = createDateFormat({ hour: 'numeric', minute: '2-digit' })
 
   return {
@@ -51,6 +54,7 @@ function createFormatters(language: string, t: I18n['t']): Formatters {
     formatDate: (timestampMs) => formatLocalTime(dateFormat, timestampMs),
     formatLongDate: (timestampMs) => formatLocalTime(longDateFormat, timestampMs),
     formatWeekday: (timestampMs) => formatLocalTime(weekdayFormat, timestampMs),
+    formatNarrowWeekday: (timestampMs) => formatLocalTime(narrowWeekdayFormat, timestampMs),
     formatTime: (timestampMs) => formatLocalTime(timeFormat, timestampMs),
     formatTimeOfDay: (timeOfDay) => timeFormat.format(Date.parse(`2000-01-01T${timeOfDay}:00Z`)),
     formatDuration: (durationMs) => {

@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo } from 'react'
 import { View } from 'react-native'
+import { RescueProgressCard } from '@/components/RescueProgressCard'
 import { isPaused } from '@/domain/pause'
 import type { Plant } from '@/domain/plant'
 import { forecastTended } from '@/domain/simulation/forecast'
@@ -12,7 +13,6 @@ import { FactCard } from './FactCard'
 import { GrowthProgress } from './GrowthProgress'
 import { MeterGrid } from './MeterGrid'
 import { OutlookCard } from './OutlookCard'
-import { RescueProgressCard } from './RescueProgressCard'
 import { RootRotCard } from './RootRotCard'
 import { StatusNotice } from './StatusNotice'
 import { TreatmentRow } from './TreatmentRow'
@@ -23,16 +23,10 @@ interface CarePanelProps {
   plant: Plant
   actions: PlantActions
   onMovePress(): void
-  onCuttingPress(): void
 }
 
 /** The panel of an active plant. */
-export function CarePanel({
-  plant,
-  actions,
-  onMovePress,
-  onCuttingPress,
-}: CarePanelProps): ReactElement {
+export function CarePanel({ plant, actions, onMovePress }: CarePanelProps): ReactElement {
   const environment = useEnvironment()
   const now = useGame((game) => game.clock.now)
   const isGamePaused = useGame(isPaused)
@@ -60,7 +54,7 @@ export function CarePanel({
       {plant.rootRot && <RootRotCard plant={plant} />}
       {plant.isRescue && <RescueProgressCard plant={plant} />}
       {!isGamePaused && <OutlookCard forecast={forecast} now={now} />}
-      <CuttingCard plant={plant} now={now} onPress={onCuttingPress} />
+      <CuttingCard plant={plant} now={now} onPress={actions.propagatePlant} />
       <FactCard plant={plant} />
     </>
   )

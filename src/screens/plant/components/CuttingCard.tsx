@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { InfoCard } from '@/components/InfoCard'
 import { Button } from '@/components/ui/Button'
 import { CUTTING_MIN_HEALTH, getCuttingStatus } from '@/domain/cutting'
 import type { Plant } from '@/domain/plant'
 import { getSpeciesAppearance } from '@/domain/species-appearance'
 import { PlantSprite } from '@/graphics/plant/PlantSprite'
 import { useFormatters } from '@/i18n/formatters'
-import { InfoCard } from './InfoCard'
 
 interface CuttingCardProps {
   plant: Plant

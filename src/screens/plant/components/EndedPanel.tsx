@@ -2,10 +2,10 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { InfoCard } from '@/components/InfoCard'
 import { Button } from '@/components/ui/Button'
 import type { PlantStatus } from '@/domain/plant'
 import { PixelIcon } from '@/graphics/sprites/PixelIcon'
-import { InfoCard } from './InfoCard'
 
 interface EndedPanelProps {
   name: string

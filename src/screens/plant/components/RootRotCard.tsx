@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { InfoCard } from '@/components/InfoCard'
 import { Icon } from '@/components/ui/Icon'
 import { ProgressBar } from '@/components/ui/ProgressBar'
 import { Text } from '@/components/ui/Text'
@@ -8,7 +9,6 @@ import { isBelow } from '@/domain/comfort'
 import type { Plant } from '@/domain/plant'
 import { ROOT_ROT_CURE_MOISTURE } from '@/domain/simulation/health'
 import { ROOT_ROT_CURE_HOURS } from '@/domain/simulation/step-hour'
-import { InfoCard } from './InfoCard'
 
 export function RootRotCard({ plant }: { plant: Plant }): ReactElement {
   const { t } = useTranslation('plant')

@@ -1,14 +1,11 @@
 import { type ReactElement, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { HOUR_MS } from '@/domain/calendar'
+import { InfoCard } from '@/components/InfoCard'
 import type { Plant } from '@/domain/plant'
-import { forecastUnattended } from '@/domain/simulation/forecast'
+import { forecastImminentDeath } from '@/domain/simulation/imminent-death'
 import { PixelIcon } from '@/graphics/sprites/PixelIcon'
 import { useFormatters } from '@/i18n/formatters'
 import { useEnvironment } from '@/store/use-environment'
-import { InfoCard } from './InfoCard'
-
-const DANGER_WINDOW_MS = 36 * HOUR_MS
 
 interface StatusNoticeProps {
   plant: Plant
@@ -21,7 +18,7 @@ export function StatusNotice({ plant, now, isPaused }: StatusNoticeProps): React
   const { t } = useTranslation('plant')
   const { formatTimeUntil } = useFormatters()
   const environment = useEnvironment()
-  const { deathAt } = useMemo(() => forecastUnattended(plant, environment), [plant, environment])
+  const { deathAt } = useMemo(() => forecastImminentDeath(plant, environment), [plant, environment])
 
   if (isPaused) {
     return (
@@ -33,7 +30,7 @@ export function StatusNotice({ plant, now, isPaused }: StatusNoticeProps): React
       />
     )
   }
-  if (deathAt === null || deathAt - now > DANGER_WINDOW_MS) return null
+  if (deathAt === null) return null
   return (
     <InfoCard
       accent="danger"

@@ -1,0 +1,1 @@
+export { NightGardenScreen as default } from '@/screens/night-garden/NightGardenScreen'

@@ -1,0 +1,92 @@
+import { type ReactElement, useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
+import { SpeechBubble } from '@/components/SpeechBubble'
+import { announceMessage } from '@/components/ui/announce'
+import { PLANT_SLOT_IDS, type PlantSlotId } from '@/content/room-slots'
+import { getPlantFrame, getViewportRect, type RoomViewport } from '@/graphics/room/room-geometry'
+import type { Rect } from '@/graphics/room/room-layout'
+import { useGame } from '@/store/game-context'
+
+const SPEECH_DURATION_MS = 4000
+const BUBBLE_WIDTH = 200
+const BUBBLE_MARGIN = 8
+/** The lowest `y`, in points, of a bubble's tail at which two lines fit above it. */
+const MIN_TAIL_Y = 76
+/** Adjacent plant frames overlap, so a target covers only this share of its frame's width. */
+const TARGET_WIDTH_RATIO = 0.75
+
+interface Speech {
+  text: string
+  rect: Rect
+}
+
+interface SleepingPlantButtonProps {
+  slotId: PlantSlotId
+  viewport: RoomViewport
+  onSpeak(speech: Speech): void
+}
+
+function SleepingPlantButton({
+  slotId,
+  viewport,
+  onSpeak,
+}: SleepingPlantButtonProps): ReactElement | null {
+  const { t } = useTranslation(['night', 'voice'])
+  const windowSide = useGame((game) => game.room.windowSide)
+  const plant = useGame((game) => game.plants.get(game.room.plantSlots[slotId] ?? ''))
+  if (plant?.status !== 'active') return null
+
+  const rect = getViewportRect(getPlantFrame(slotId, windowSide), viewport)
+  const width = rect.width * TARGET_WIDTH_RATIO
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('sleepingPlant', { name: plant.name })}
+      testID={`sleeping-${slotId}`}
+      onPress={() => onSpeak({ text: t(`voice:${plant.personality}.asleep`), rect })}
+      className="absolute rounded-md bg-coin opacity-0 active:opacity-20"
+      style={{ left: rect.x + (rect.width - width) / 2, top: rect.y, width, height: rect.height }}
+    />
+  )
+}
+
+function AnchoredBubble({
+  text,
+  rect,
+  viewport,
+}: Speech & { viewport: RoomViewport }): ReactElement {
+  const speakerX = rect.x + rect.width / 2
+  const maxLeft = viewport.width - BUBBLE_WIDTH - BUBBLE_MARGIN
+  const left = Math.min(maxLeft, Math.max(BUBBLE_MARGIN, speakerX - BUBBLE_WIDTH / 2))
+  const tailY = Math.max(MIN_TAIL_Y, rect.y + rect.height / 4)
+  return (
+    <View
+      pointerEvents="none"
+      className="absolute"
+      style={{ left, width: BUBBLE_WIDTH, bottom: viewport.height - tailY }}
+    >
+      <SpeechBubble text={text} tailOffset={speakerX - left - BUBBLE_WIDTH / 2} />
+    </View>
+  )
+}
+
+/** A control over each plant in the room, and the line of the last one pressed. */
+export function SleepingPlants({ viewport }: { viewport: RoomViewport }): ReactElement {
+  const [speech, setSpeech] = useState<Speech | null>(null)
+  useEffect(() => {
+    if (!speech) return
+    announceMessage(speech.text)
+    const timeout = setTimeout(() => setSpeech(null), SPEECH_DURATION_MS)
+    return () => clearTimeout(timeout)
+  }, [speech])
+
+  return (
+    <>
+      {PLANT_SLOT_IDS.map((slotId) => (
+        <SleepingPlantButton key={slotId} slotId={slotId} viewport={viewport} onSpeak={setSpeech} />
+      ))}
+      {speech && <AnchoredBubble {...speech} viewport={viewport} />}
+    </>
+  )
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { Card } from '@/components/ui/Card'
+import { Text } from '@/components/ui/Text'
+
+const OPTION_LETTERS = 'ABCD'
+
+interface OptionButtonProps {
+  index: number
+  label: string
+  onPress(): void
+}
+
+export function OptionButton({ index, label, onPress }: OptionButtonProps): ReactElement {
+  return (
+    <Card
+      radius="row"
+      isPadded={false}
+      onPress={onPress}
+      accessibilityLabel={label}
+      testID={`quiz-option-${index}`}
+      className="min-h-14 flex-row items-center gap-3 px-3 py-2"
+    >
+      <View className="min-h-9 min-w-9 items-center justify-center rounded-full bg-primary-tint">
+        <Text weight="bold" color="primary" maxFontSizeMultiplier={1.4}>
+          {OPTION_LETTERS[index]}
+        </Text>
+      </View>
+      <Text weight="medium" className="flex-1">
+        {label}
+      </Text>
+    </Card>
+  )
+}

@@ -1,0 +1,53 @@
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useShallow } from 'zustand/react/shallow'
+import { RescueProgressCard } from '@/components/RescueProgressCard'
+import { BackHeader } from '@/components/ui/BackHeader'
+import { Button } from '@/components/ui/Button'
+import { EmptyState } from '@/components/ui/EmptyState'
+import { Screen } from '@/components/ui/Screen'
+import { getMood } from '@/domain/mood'
+import { findActiveRescue, getRescueOffer } from '@/domain/rescue'
+import { PixelIcon } from '@/graphics/sprites/PixelIcon'
+import { useGame } from '@/store/game-context'
+import { OfferView } from './components/OfferView'
+import { RescuePortrait } from './components/RescuePortrait'
+
+export function RescueScreen(): ReactElement {
+  const { t } = useTranslation(['rescue', 'common', 'voice'])
+  const offer = useGame(useShallow(getRescueOffer))
+  const plant = useGame(findActiveRescue)
+  const header = <BackHeader title={t('title')} />
+
+  if (offer) return <OfferView offer={offer} header={header} />
+  if (plant) {
+    return (
+      <Screen
+        header={header}
+        footer={
+          <Button
+            label={t('openPlant', { name: plant.name })}
+            onPress={() => router.replace(`/plant/${plant.id}`)}
+          />
+        }
+      >
+        <RescuePortrait
+          plant={plant}
+          speech={t(`voice:${plant.personality}.mood.${getMood(plant)}.line1`)}
+        />
+        <RescueProgressCard plant={plant} />
+      </Screen>
+    )
+  }
+  return (
+    <Screen header={header}>
+      <EmptyState
+        picture={<PixelIcon name="rescue-box" size={144} />}
+        title={t('empty.title')}
+        message={t('empty.message')}
+        action={{ label: t('common:buttons.goToShelf'), onPress: () => router.dismissTo('/') }}
+      />
+    </Screen>
+  )
+}
