@@ -24,8 +24,8 @@ export function ShelfScreen(): ReactElement {
 
   if (plantCount > 0) {
     return (
-      <Screen header={header} layout="fill">
-        <PlantGrid summary={summary} />
+      <Screen layout="fill">
+        <PlantGrid summary={summary} header={header} />
       </Screen>
     )
   }

@@ -93,18 +93,18 @@ export const PlantCard = memo(function PlantCard({
             </View>
           </View>
         </PlantStand>
-        <View className="grow flex-row items-center gap-1 pt-2 pr-1.5 pb-1.5 pl-2.5">
-          <View className="flex-1">
-            <Text weight="bold" color={isWilted ? 'muted' : 'foreground'} numberOfLines={2}>
-              {plant.name}
-            </Text>
-            <Text variant="label" color="muted">
+        <View className="grow justify-between pt-2 pr-1.5 pb-1 pl-2.5">
+          <Text weight="bold" color={isWilted ? 'muted' : 'foreground'} numberOfLines={2}>
+            {plant.name}
+          </Text>
+          <View className="flex-row items-center gap-1">
+            <Text variant="label" color="muted" className="flex-1">
               {isWilted ? mood : stage}
             </Text>
+            <Text variant="heading" weight="regular" maxFontSizeMultiplier={1.4}>
+              {MOOD_EMOJIS[appearance.mood]}
+            </Text>
           </View>
-          <Text variant="title" weight="regular" maxFontSizeMultiplier={1.2}>
-            {MOOD_EMOJIS[appearance.mood]}
-          </Text>
         </View>
       </Card>
     </View>

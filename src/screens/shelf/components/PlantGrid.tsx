@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list'
-import type { ReactElement } from 'react'
+import { type ReactElement, type ReactNode, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useBottomInset } from '@/components/ui/bottom-inset'
@@ -8,6 +8,7 @@ import { useColumnCount } from '@/components/use-column-count'
 import { PixelIcon } from '@/graphics/sprites/PixelIcon'
 import type { ShelfSummary } from '../shelf-summary'
 import { useShelfView } from '../use-shelf-view'
+import { AdoptTile } from './AdoptTile'
 import { FilterBar } from './FilterBar'
 import { NoticeRow } from './NoticeRow'
 import { PlantCard } from './PlantCard'
@@ -18,19 +19,33 @@ import { StatusCard } from './StatusCard'
 const LIST_PADDING = 14
 const DISABLED_POSITION_MAINTENANCE = { disabled: true }
 
-function renderPlantCard({ item }: ListRenderItemInfo<string>): ReactElement {
-  return <PlantCard plantId={item} />
+const ADOPT_TILE_ID = 'adopt-tile'
+
+function renderCell({ item }: ListRenderItemInfo<string>): ReactElement {
+  return item === ADOPT_TILE_ID ? <AdoptTile /> : <PlantCard plantId={item} />
 }
 
-function extractKey(plantId: string): string {
-  return plantId
+function extractKey(cellId: string): string {
+  return cellId
 }
 
-export function PlantGrid({ summary }: { summary: ShelfSummary }): ReactElement {
+interface PlantGridProps {
+  summary: ShelfSummary
+  /** The search field replaces it, which leaves the results more space above the keyboard. */
+  header: ReactNode
+}
+
+export function PlantGrid({ summary, header }: PlantGridProps): ReactElement {
   const { t } = useTranslation('shelf')
   const view = useShelfView(summary)
   const columnCount = useColumnCount()
   const bottomInset = useBottomInset()
+  const { visiblePlantIds } = view
+  const isUnfiltered = view.filter === 'all' && view.query === null
+  const cellIds = useMemo(
+    () => (isUnfiltered ? [...visiblePlantIds, ADOPT_TILE_ID] : visiblePlantIds),
+    [visiblePlantIds, isUnfiltered],
+  )
   const closeSearch = (): void => view.setQuery(null)
   const showAllPlants = (): void => {
     closeSearch()
@@ -39,13 +54,15 @@ export function PlantGrid({ summary }: { summary: ShelfSummary }): ReactElement 
 
   return (
     <>
-      {view.query !== null && (
+      {view.query === null ? (
+        header
+      ) : (
         <SearchField query={view.query} onChangeQuery={view.setQuery} onClose={closeSearch} />
       )}
       <FlashList
         testID="plant-grid"
-        data={view.visiblePlantIds}
-        renderItem={renderPlantCard}
+        data={cellIds}
+        renderItem={renderCell}
         keyExtractor={extractKey}
         numColumns={columnCount}
         maintainVisibleContentPosition={DISABLED_POSITION_MAINTENANCE}

@@ -16,7 +16,7 @@ export function SearchField({ query, onChangeQuery, onClose }: SearchFieldProps)
   const { t } = useTranslation('shelf')
   useHardwareBack(useIsFocused(), onClose)
   return (
-    <View className="px-5 pt-1 pb-2">
+    <View className="px-5 pt-3 pb-2">
       <TextField
         label={t('search.label')}
         placeholder={t('search.label')}

@@ -11,13 +11,13 @@ import { CardHeading } from './CardHeading'
 
 export function SitterCard(): ReactElement {
   const { t } = useTranslation('shelf')
-  const { formatDate } = useFormatters()
+  const { formatLongDate } = useFormatters()
   const dispatch = useDispatch()
   const pausedUntil = useGame((game) => game.pausedUntil)
   const message =
     pausedUntil === null || pausedUntil === PAUSED_INDEFINITELY
       ? t('sitter.indefinitely')
-      : t('sitter.untilDate', { date: formatDate(pausedUntil) })
+      : t('sitter.untilDate', { date: formatLongDate(pausedUntil) })
 
   return (
     <Card accent="water" className="gap-3">
