@@ -69,3 +69,21 @@ export function createMemorial(now: number): GameState {
   }).map((plant) => ({ ...plant, endedAt: plant.lastTickAt }))
   return createTestState({ plants: [createDepartedRescue(now), ...deadPlants] }, now)
 }
+
+/** The plant `parent`, which has a parent of its own and more cuttings than the journal lists. */
+export function createFamily(now: number): GameState {
+  const speciesId = 'pothos'
+  const plants = [
+    ...PLANT_NAMES.map((name, index) =>
+      createEstablishedPlant(
+        { id: `cutting-${index}`, speciesId, name, stage: 1, parentId: 'parent' },
+        now,
+      ),
+    ),
+    createEstablishedPlant({ id: 'grandparent', speciesId, name: 'Goldie' }, now),
+    createEstablishedPlant({ id: 'parent', speciesId, parentId: 'grandparent' }, now),
+  ]
+  const state = createTestState({ plants, progress: { collection: createCollection(plants) } }, now)
+  const counters = { ...state.progress.counters, adoptions: 1, waterings: 42, cuttings: 8 }
+  return { ...state, progress: { ...state.progress, counters } }
+}

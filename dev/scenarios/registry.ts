@@ -3,7 +3,7 @@ import { createQuizStreak, createRescueOffer, createVisitorScenario } from './da
 import { createEmptyShelf } from './empty-shelf'
 import { createFirstAdoption } from './first-adoption'
 import { createFreshInstall } from './fresh-install'
-import { createCelebrations, createMemorial } from './garden-history'
+import { createCelebrations, createFamily, createMemorial } from './garden-history'
 import { createNibbled } from './nibbled'
 import { createOneSeedling } from './one-seedling'
 import { createPausedPlantStates, createPlantStates } from './plant-states'
@@ -29,6 +29,7 @@ export const SCENARIOS = {
   paused: createPaused,
   celebrations: createCelebrations,
   memorial: createMemorial,
+  family: createFamily,
   'quiz-streak': createQuizStreak,
   'visitor-moth': createVisitorScenario('luna-moth'),
   'visitor-hedgehog': createVisitorScenario('hedgehog'),

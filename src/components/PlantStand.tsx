@@ -9,6 +9,7 @@ import { useTheme } from '@/theme/theme-context'
 
 /** The empty rows under the pot, and one more so that the pot stands on the plank’s top face. */
 const POT_OVERLAP_RATIO = (PLANT_SIZE - POT_BASE_Y + 1) / PLANT_SIZE
+const SILHOUETTE_RATIO = 0.35
 
 interface PlantStandProps {
   appearance: PlantAppearance

@@ -18,7 +18,7 @@ export interface AchievementProgress {
   status: 'locked' | 'claimable' | 'claimed'
 }
 
-function getMetricValue(state: AchievementState, metric: AchievementMetric): number {
+export function getMetricValue(state: AchievementState, metric: AchievementMetric): number {
   const { progress, quizAttempts } = state
   switch (metric) {
     case 'playDays':

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
 import { SpeechBubble } from '@/components/SpeechBubble'
 import { useRoomAmbience } from '@/components/use-room-ambience'
+import { useSpriteDescription } from '@/components/use-sprite-description'
 import type { PlantAppearance } from '@/domain/appearance'
 import type { Celebration } from '@/domain/game-state'
 import type { Plant } from '@/domain/plant'
@@ -26,7 +27,8 @@ export function CelebrationPicture({
   plant: { speciesId, stage, potId, personality, placement },
   isDeparting,
 }: CelebrationPictureProps): ReactElement {
-  const { t } = useTranslation(['voice', 'common', 'species'])
+  const { t } = useTranslation('voice')
+  const describeSprite = useSpriteDescription()
   const playFeedback = useFeedback()
   const ambience = useRoomAmbience()
   const sceneHeight = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 150 : 220
@@ -54,11 +56,7 @@ export function CelebrationPicture({
       <View
         accessible
         role="img"
-        aria-label={t('common:spriteDescription', {
-          species: t(`species:${speciesId}.name`),
-          stage: t(`common:stages.${stage}`),
-          mood: t(`common:moods.${appearance.mood}`),
-        })}
+        aria-label={describeSprite(appearance)}
         className="absolute inset-0"
       >
         {size.width > 0 && (

@@ -1,0 +1,1 @@
+export { MemorialScreen as default } from '@/screens/memorial/MemorialScreen'
