@@ -4,8 +4,8 @@ import { getNightDate } from './calendar'
 import type { GameState, Visit } from './game-state'
 import { pickOption, type RandomSource } from './random'
 
-export const MIN_GIFT_COINS = 5
-export const MAX_GIFT_COINS = 20
+const MIN_GIFT_COINS = 5
+const MAX_GIFT_COINS = 20
 const VISITOR_CHANCE = 0.15
 
 /** The visit of the current night, if the visitor has come. */

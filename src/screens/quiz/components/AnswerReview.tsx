@@ -5,6 +5,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import type { QuizQuestion } from '@/content/quiz'
+import { useQuestionText } from '../use-question-text'
 
 function AnswerRow({ text, isCorrect }: { text: string; isCorrect: boolean }): ReactElement {
   const { t } = useTranslation('quiz')
@@ -34,16 +35,18 @@ interface AnswerReviewProps {
 }
 
 export function AnswerReview({ question, chosenIndex }: AnswerReviewProps): ReactElement {
-  const { t } = useTranslation('questions')
+  const getText = useQuestionText()
   const chosenKey = question.optionKeys[chosenIndex]
   const correctKey = question.optionKeys[question.correctIndex]
   return (
     <View className="gap-2">
       <Text weight="bold" className="mb-1">
-        {t(question.questionKey)}
+        {getText(question.questionKey)}
       </Text>
-      {chosenKey && chosenKey !== correctKey && <AnswerRow text={t(chosenKey)} isCorrect={false} />}
-      <AnswerRow text={t(correctKey)} isCorrect />
+      {chosenKey && chosenKey !== correctKey && (
+        <AnswerRow text={getText(chosenKey)} isCorrect={false} />
+      )}
+      <AnswerRow text={getText(correctKey)} isCorrect />
     </View>
   )
 }

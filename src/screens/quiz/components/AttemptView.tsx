@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card'
 import { getQuizQuestion } from '@/content/quiz'
 import type { QuizAttempt } from '@/domain/game-state'
 import { PixelIcon } from '@/graphics/sprites/PixelIcon'
+import { useQuestionText } from '../use-question-text'
 import { AnswerReview } from './AnswerReview'
 import { Countdown } from './Countdown'
 import { MascotCard } from './MascotCard'
@@ -16,7 +17,8 @@ interface AttemptViewProps {
 }
 
 export function AttemptView({ attempt, isReviewing }: AttemptViewProps): ReactElement {
-  const { t } = useTranslation(['quiz', 'questions'])
+  const { t } = useTranslation('quiz')
+  const getText = useQuestionText()
   const question = getQuizQuestion(attempt.questionId)
   const coinText = t('result.earned', { count: attempt.coinsAwarded })
   const explanationCard = question && (
@@ -24,7 +26,7 @@ export function AttemptView({ attempt, isReviewing }: AttemptViewProps): ReactEl
       accent="gold"
       picture={<PixelIcon name="quiz-book" size={48} />}
       title={t('result.explanationTitle')}
-      message={t(`questions:${question.explanationKey}`)}
+      message={getText(question.explanationKey)}
     />
   )
 

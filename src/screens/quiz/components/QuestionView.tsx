@@ -11,18 +11,20 @@ import {
 } from '@/domain/quiz'
 import { useDispatch, useGame } from '@/store/game-context'
 import { useFeedback } from '@/store/use-feedback'
+import { useQuestionText } from '../use-question-text'
 import { MascotCard } from './MascotCard'
 import { OptionButton } from './OptionButton'
 
 export function QuestionView({ onAnswered }: { onAnswered(): void }): ReactElement {
-  const { t } = useTranslation(['quiz', 'questions'])
+  const { t } = useTranslation('quiz')
+  const getText = useQuestionText()
   const question = useGame(getTodaysQuestion)
   const dispatch = useDispatch()
   const playFeedback = useFeedback()
 
   function reportResult(isCorrect: boolean): void {
-    const explanation = t(`questions:${question.explanationKey}`)
-    const answer = t(`questions:${question.optionKeys[question.correctIndex]}`)
+    const explanation = getText(question.explanationKey)
+    const answer = getText(question.optionKeys[question.correctIndex])
     playFeedback(isCorrect ? 'quizCorrect' : 'quizWrong')
     announceMessage(
       isCorrect
@@ -49,7 +51,7 @@ export function QuestionView({ onAnswered }: { onAnswered(): void }): ReactEleme
         mood="content"
       >
         <Text variant="heading" testID="quiz-question">
-          {t(`questions:${question.questionKey}`)}
+          {getText(question.questionKey)}
         </Text>
       </MascotCard>
       <View className="gap-2">
@@ -57,7 +59,7 @@ export function QuestionView({ onAnswered }: { onAnswered(): void }): ReactEleme
           <OptionButton
             key={optionKey}
             index={index}
-            label={t(`questions:${optionKey}`)}
+            label={getText(optionKey)}
             onPress={() => submitAnswer(index)}
           />
         ))}

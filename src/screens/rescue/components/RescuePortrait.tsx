@@ -6,9 +6,10 @@ import { Badge } from '@/components/ui/Badge'
 import { Text } from '@/components/ui/Text'
 import { useRoomAmbience } from '@/components/use-room-ambience'
 import { getAppearance } from '@/domain/appearance'
+import { getMeterReading } from '@/domain/meter-readings'
 import type { Plant } from '@/domain/plant'
 import { CareScene } from '@/graphics/care/CareScene'
-import { getCareViewport, getFoliageTop } from '@/graphics/care/care-geometry'
+import { getCareViewport, getSpeechBottom } from '@/graphics/care/care-geometry'
 
 const HEIGHT_RATIO = 0.34
 const MIN_HEIGHT = 210
@@ -48,7 +49,7 @@ export function RescuePortrait({ plant, speech }: { plant: Plant; speech: string
         </View>
         <View
           className="absolute inset-x-0 top-0 justify-end px-3 pt-2"
-          style={{ minHeight: getFoliageTop(viewport, plant.stage) }}
+          style={{ minHeight: getSpeechBottom(viewport, plant) }}
         >
           <SpeechBubble text={speech} />
         </View>
@@ -66,7 +67,7 @@ export function RescuePortrait({ plant, speech }: { plant: Plant; speech: string
           size="large"
           accent="health"
           icon="favorite"
-          label={t('health', { health: Math.floor(plant.health) })}
+          label={t('health', { health: getMeterReading(plant, 'health').value })}
         />
       </View>
     </>
