@@ -65,6 +65,7 @@ const screensProject = {
     ...commonProject.setupFiles,
     'react-native-gesture-handler/jestSetup',
     '@shopify/react-native-skia/jestSetup.js',
+    '@shopify/flash-list/jestSetup',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/jest/set-up-screens.ts'],
 }
