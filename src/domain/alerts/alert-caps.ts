@@ -1,9 +1,9 @@
 import { getLocalDate, type LocalDate } from '../calendar'
 import type { PlanContext, PlannedAlert } from './alert'
 
-export const MAX_ALERTS_PER_DAY = 6
+const MAX_ALERTS_PER_DAY = 6
 /** iOS keeps 64 pending notifications and drops the rest. */
-export const MAX_PENDING_ALERTS = 60
+const MAX_PENDING_ALERTS = 60
 
 /**
  * Selects the future alerts that fit both caps, soonest first. Each list in `alertsByDate` is in

@@ -7,7 +7,7 @@ import type { Plant } from '../plant'
 import { getSimulationStart, MAX_CATCH_UP_MS, simulateDraft } from './advance-plant'
 import { createDraft, type PlantDraft } from './plant-draft'
 
-export const ALERT_SEVERITY = 2
+const ALERT_SEVERITY = 2
 
 /** Longer than the slowest species takes to drain its nutrients. */
 const TENDED_HORIZON_MS = 45 * DAY_MS
