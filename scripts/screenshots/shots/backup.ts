@@ -1,4 +1,5 @@
-import type { Page } from '@playwright/test'
+import { writeFileSync } from 'node:fs'
+import { type Page, test } from '@playwright/test'
 import { editSample, encodeText, SAMPLE_BYTES } from '../../../test/backup-samples'
 import type { Shot } from '../shot'
 
@@ -15,10 +16,12 @@ const REFUSED_FILES = {
 }
 
 async function pickFile(page: Page, bytes: Uint8Array, resultTestId: string): Promise<void> {
+  // Playwright times out when it transfers 50 MB as a buffer.
+  const filePath = test.info().outputPath('backup.json')
+  writeFileSync(filePath, bytes)
   const chooserPromise = page.waitForEvent('filechooser')
   await page.getByTestId('backup-import-row').click()
-  const file = { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(bytes) }
-  await (await chooserPromise).setFiles(file)
+  await (await chooserPromise).setFiles(filePath)
   await page.getByTestId(resultTestId).waitFor()
 }
 

@@ -56,27 +56,23 @@ export function RestoreSheet({ backup, onClose }: RestoreSheetProps): ReactEleme
       onClosed={finishRestore}
       title={t('preview.title')}
       subtitle={t('preview.savedAt', { date: formatLongDate(savedAt), time: formatTime(savedAt) })}
-      footer={
-        <>
-          <Text
-            variant="label"
-            weight="medium"
-            color={status === 'failed' ? 'danger' : 'foreground'}
-            className="text-center"
-          >
-            {status === 'failed' ? t('common:errors.write.message') : t('preview.warning')}
-          </Text>
-          <Button
-            testID="backup-confirm"
-            variant="danger"
-            label={buttonLabels[status]}
-            isLoading={status === 'restoring'}
-            onPress={confirmRestore}
-          />
-        </>
-      }
     >
       {backup && <BackupComparison backup={backup} />}
+      <Text
+        variant="label"
+        weight="medium"
+        color={status === 'failed' ? 'danger' : 'foreground'}
+        className="text-center"
+      >
+        {status === 'failed' ? t('common:errors.write.message') : t('preview.warning')}
+      </Text>
+      <Button
+        testID="backup-confirm"
+        variant="danger"
+        label={buttonLabels[status]}
+        isLoading={status === 'restoring'}
+        onPress={confirmRestore}
+      />
     </Sheet>
   )
 }

@@ -33,6 +33,8 @@ export function SaveSummary({
 }: SaveSummaryProps): ReactElement {
   const { t } = useTranslation(['backup', 'common'])
   const shelfPlants = plants.filter(({ status }) => status !== 'departed')
+  const activePlants = shelfPlants.filter(({ status }) => status === 'active')
+  const shownPlants = activePlants.length > 0 ? activePlants : shelfPlants
 
   return (
     <Card accent={accent} radius="row" isPadded={false} className="flex-1">
@@ -42,7 +44,7 @@ export function SaveSummary({
         </Text>
         <View className="mb-1">
           <View className="flex-row justify-center px-2">
-            {shelfPlants.slice(0, MAX_SPRITE_COUNT).map((plant) => (
+            {shownPlants.slice(0, MAX_SPRITE_COUNT).map((plant) => (
               <View key={plant.id} className="flex-1 items-center">
                 <PlantSprite appearance={getAppearance(plant)} size={SPRITE_SIZE} />
               </View>
