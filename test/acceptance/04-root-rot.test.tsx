@@ -17,4 +17,7 @@ test('check 4: moisture above 95 for 25 hours shows the rot badge and lowers hea
   expect(getMeterValue('moisture')).toBeGreaterThan(95)
   expect(screen.getByTestId('mood-badge')).toHaveTextContent('Root rot')
   expect(getMeterValue('health')).toBeLessThanOrEqual(healthAtOnset - 3)
+
+  await pressButton(app, 'Back')
+  expect(screen.getByTestId('plant-card-plant-1')).toHaveAccessibleName(/Has root rot\./)
 })

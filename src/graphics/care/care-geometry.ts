@@ -1,4 +1,4 @@
-import type { Stage } from '@/domain/plant'
+import type { Plant, Stage } from '@/domain/plant'
 import { getPixelScale } from '../pixel-scale'
 import { POT_BASE_Y } from '../plant/geometry'
 
@@ -29,7 +29,12 @@ export function getCareViewport(
   return { width, height, scale, baselineY }
 }
 
-/** The distance in points from the top of the canvas to the foliage of a plant at `stage`. */
-export function getFoliageTop({ scale, baselineY }: CareViewport, stage: Stage): number {
+/** The distance in points from the top of the canvas to where the speech bubble should end. */
+export function getSpeechBottom(
+  { scale, baselineY }: CareViewport,
+  { stage, placement }: Pick<Plant, 'stage' | 'placement'>,
+): number {
+  // Only a seedling leaves room for the bubble under the lamp.
+  if (placement === 'lamp' && stage > 0) return 0
   return (baselineY - POT_BASE_Y + FOLIAGE_TOP_BY_STAGE[stage]) * scale
 }

@@ -40,6 +40,11 @@ export function FloatingHeader({
       className="absolute top-0 right-0 left-0 z-10 flex-row items-center justify-between px-4"
       style={{ paddingTop, height: paddingTop + HEADER_HEIGHT }}
     >
+      {/* The status bar's icons contrast with the background colour, not with the wallpaper. */}
+      <View
+        className="absolute top-0 right-0 left-0 bg-background opacity-60"
+        style={{ height: paddingTop }}
+      />
       <Animated.View aria-hidden pointerEvents="none" style={[StyleSheet.absoluteFill, barStyle]}>
         <View className="flex-1 justify-center bg-background px-[72px]" style={{ paddingTop }}>
           <Text variant="heading" numberOfLines={1} className="text-center">

@@ -38,11 +38,11 @@ export function PlantIdentity({ plant }: { plant: Plant }): ReactElement {
   const mood = getMood(plant)
   return (
     <View>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text role="heading" variant={getNameVariant(plant.name)} className="max-w-full">
+      <View className="flex-row items-center gap-3">
+        <Text role="heading" variant={getNameVariant(plant.name)} className="flex-1">
           {plant.name}
         </Text>
-        <View testID="mood-badge" className="max-w-full">
+        <View testID="mood-badge" className="max-w-[50%]">
           <Badge label={t(`common:moods.${mood}`)} accent={MOOD_ACCENTS[mood]} size="large" />
         </View>
       </View>

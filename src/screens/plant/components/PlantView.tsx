@@ -1,5 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react'
-import type Animated from 'react-native-reanimated'
+import { type ReactElement, useState } from 'react'
 import type { Plant } from '@/domain/plant'
 import { usePlantActions } from '../use-plant-actions'
 import { useSpeech } from '../use-speech'
@@ -18,17 +17,11 @@ interface PlantViewProps {
 export function PlantView({ plant, onDelete }: PlantViewProps): ReactElement {
   const speech = useSpeech(plant)
   const actions = usePlantActions(plant, speech)
-  const scrollRef = useRef<Animated.ScrollView>(null)
   const [modal, setModal] = useState<PlantMenuModal | 'move' | null>(null)
 
   function openModal(nextModal: PlantMenuModal | 'move'): void {
     actions.withdrawUndo()
     setModal(nextModal)
-  }
-
-  function propagatePlant(): void {
-    actions.propagatePlant()
-    scrollRef.current?.scrollTo({ y: 0 })
   }
 
   return (
@@ -37,18 +30,12 @@ export function PlantView({ plant, onDelete }: PlantViewProps): ReactElement {
         plant={plant}
         speechText={speech.text}
         effect={actions.effect}
-        scrollRef={scrollRef}
         onPlantPress={actions.pressPlant}
         onMorePress={() => openModal('more')}
       >
         <PlantIdentity plant={plant} />
         {plant.status === 'active' ? (
-          <CarePanel
-            plant={plant}
-            actions={actions}
-            onMovePress={() => openModal('move')}
-            onCuttingPress={propagatePlant}
-          />
+          <CarePanel plant={plant} actions={actions} onMovePress={() => openModal('move')} />
         ) : (
           <EndedPanel
             name={plant.name}

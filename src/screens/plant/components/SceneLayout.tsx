@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react'
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated'
@@ -11,7 +11,7 @@ import { getAppearance } from '@/domain/appearance'
 import type { Plant } from '@/domain/plant'
 import { CareScene } from '@/graphics/care/CareScene'
 import type { CareEffect } from '@/graphics/care/care-effects'
-import { getCareViewport, getFoliageTop } from '@/graphics/care/care-geometry'
+import { getCareViewport, getSpeechBottom } from '@/graphics/care/care-geometry'
 import { FloatingHeader, HEADER_HEIGHT } from './FloatingHeader'
 
 /** The scene continues behind the panel's round corners. */
@@ -25,7 +25,6 @@ interface SceneLayoutProps {
   plant: Plant
   speechText: string
   effect: CareEffect | null
-  scrollRef: Ref<Animated.ScrollView>
   onPlantPress(): void
   onMorePress(): void
   children: ReactNode
@@ -36,7 +35,6 @@ export function SceneLayout({
   plant,
   speechText,
   effect,
-  scrollRef,
   onPlantPress,
   onMorePress,
   children,
@@ -49,6 +47,12 @@ export function SceneLayout({
   const [width, setWidth] = useState(windowWidth)
   const scrollY = useSharedValue(0)
   const handleScroll = useAnimatedScrollHandler((event) => scrollY.set(event.contentOffset.y))
+
+  const scrollRef = useRef<Animated.ScrollView>(null)
+  // Take cutting is low in the panel, which by then covers the scene that animates it.
+  useEffect(() => {
+    if (effect?.type === 'cutting') scrollRef.current?.scrollTo({ y: 0 })
+  }, [effect])
 
   const appearance = getAppearance(plant)
   const sceneHeight = Math.min(
@@ -104,7 +108,7 @@ export function SceneLayout({
         >
           <View
             className="justify-end"
-            style={{ minHeight: getFoliageTop(viewport, plant.stage), paddingTop: topInset + 12 }}
+            style={{ minHeight: getSpeechBottom(viewport, plant), paddingTop: topInset + 12 }}
           >
             <SpeechBubble text={speechText} />
           </View>
