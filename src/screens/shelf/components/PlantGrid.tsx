@@ -60,7 +60,6 @@ export function PlantGrid({ summary, header }: PlantGridProps): ReactElement {
         <SearchField query={view.query} onChangeQuery={view.setQuery} onClose={closeSearch} />
       )}
       <FlashList
-        testID="plant-grid"
         data={cellIds}
         renderItem={renderCell}
         keyExtractor={extractKey}
