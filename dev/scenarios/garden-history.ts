@@ -74,14 +74,14 @@ export function createMemorial(now: number): GameState {
 export function createFamily(now: number): GameState {
   const speciesId = 'pothos'
   const plants = [
+    createEstablishedPlant({ id: 'grandparent', speciesId, name: 'Goldie' }, now),
+    createEstablishedPlant({ id: 'parent', speciesId, parentId: 'grandparent' }, now),
     ...PLANT_NAMES.map((name, index) =>
       createEstablishedPlant(
         { id: `cutting-${index}`, speciesId, name, stage: 1, parentId: 'parent' },
         now,
       ),
     ),
-    createEstablishedPlant({ id: 'grandparent', speciesId, name: 'Goldie' }, now),
-    createEstablishedPlant({ id: 'parent', speciesId, parentId: 'grandparent' }, now),
   ]
   const state = createTestState({ plants, progress: { collection: createCollection(plants) } }, now)
   const counters = { ...state.progress.counters, adoptions: 1, waterings: 42, cuttings: 8 }
