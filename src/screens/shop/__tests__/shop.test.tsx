@@ -153,3 +153,15 @@ test('a link to an unknown item shows the Shop without a sheet', async () => {
   expect(screen.getByRole('button', { name: 'Teacup. 50 coins.' })).toBeOnTheScreen()
   expect(screen.queryByTestId('sheet')).toBeNull()
 })
+
+test('a link from a pushed screen opens its item in the mounted Shop, each time', async () => {
+  const app = await openShop('')
+  for (let linkCount = 0; linkCount < 2; linkCount++) {
+    await act(async () => router.push('/adopt'))
+    await pressButton(app, /^Moth orchid/)
+    await pressButton(app, 'See it in the Shop')
+    expect(app.getPathname()).toBe('/shop')
+    expect(within(await screen.findByTestId('sheet')).getByText('Moth orchid')).toBeOnTheScreen()
+    await pressButton(app, 'Close')
+  }
+})
