@@ -53,3 +53,14 @@ async function waitForApp(page: Page): Promise<void> {
   await page.addStyleTag({ content: '[data-testid="dev-menu-launcher"] { display: none }' })
   await page.locator('#root', { hasText: /\S/ }).waitFor({ timeout: 60_000 })
 }
+
+/** Maps `Math.random` to [`min`, `max`) from the next page load on. */
+export async function setRandomRange(page: Page, min: number, max: number): Promise<void> {
+  await page.addInitScript(
+    (range) => {
+      const getRandom = Math.random
+      Math.random = () => range.min + getRandom() * (range.max - range.min)
+    },
+    { min, max },
+  )
+}

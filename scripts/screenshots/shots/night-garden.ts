@@ -1,8 +1,17 @@
+import type { Page } from '@playwright/test'
+import { advanceClock, restartApp, setRandomRange } from '@test/e2e/app-driver'
+import { HOUR_MS } from '@/domain/calendar'
 import type { Shot } from '../shot'
 import { createPresses, createScroll } from '../steps'
 
 const route = '/night-garden'
 const time = '2027-04-14T22:30'
+
+async function advanceToNightWithoutVisitor(page: Page): Promise<void> {
+  await setRandomRange(page, 0.5, 1)
+  await restartApp(page)
+  await advanceClock(page, 11 * HOUR_MS)
+}
 
 export const shots: Shot[] = [
   { name: 'moth', scenario: 'visitor-moth', route, time },
@@ -22,8 +31,7 @@ export const shots: Shot[] = [
     prepare: createPresses('sleeping-sill-1'),
   },
   { name: 'log', scenario: 'visitor-moth', route, time, prepare: createScroll('visitor-owl') },
-  // The roll is random, so 15% of runs show a visitor.
-  { name: 'no-visitor', scenario: 'one-seedling', route, time },
+  { name: 'no-visitor', scenario: 'one-seedling', route, prepare: advanceToNightWithoutVisitor },
   { name: 'daytime', scenario: 'showcase', route },
   { name: 'no-plant', scenario: 'empty-shelf', route },
 ]

@@ -16,9 +16,9 @@ import { useSceneTime } from '@/graphics/use-scene-time'
 import { useGame } from '@/store/game-context'
 import { SleepingPlants } from './SleepingPlants'
 
-// Art pixels, with the window on the left. No slot overlaps these frames.
+// Art pixels, with the window on the left.
 const VISITOR_FRAMES: Record<VisitorId, Rect> = {
-  'luna-moth': { x: 100, y: 200, width: 32, height: 32 },
+  'luna-moth': { x: 90, y: 197, width: 32, height: 32 },
   hedgehog: { x: 84, y: 282, width: 32, height: 32 },
   owl: { x: 96, y: 13, width: 32, height: 32 },
 }

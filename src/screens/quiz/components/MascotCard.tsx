@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 import { MASCOT_APPEARANCE } from '@/components/Mascot'
 import { PlantStand } from '@/components/PlantStand'
 import { Card } from '@/components/ui/Card'
@@ -7,8 +7,7 @@ import { Text } from '@/components/ui/Text'
 import type { Mood } from '@/domain/plant'
 import { PixelIcon } from '@/graphics/sprites/PixelIcon'
 import type { ColorName } from '@/theme/color-names'
-
-const MIN_REGULAR_WIDTH = 360
+import { useIsCompact } from '../use-is-compact'
 
 interface MascotCardProps {
   title: string
@@ -25,7 +24,7 @@ export function MascotCard({
   mood,
   children,
 }: MascotCardProps): ReactElement {
-  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH
+  const isCompact = useIsCompact()
   return (
     <Card isPadded={false} className="p-3">
       <View className="flex-row items-center gap-4">
@@ -49,7 +48,7 @@ export function MascotCard({
           </View>
         </View>
       </View>
-      <View className="px-2 pt-3 pb-2">{children}</View>
+      <View className={isCompact ? 'px-2 pt-2 pb-1' : 'px-2 pt-3 pb-2'}>{children}</View>
     </Card>
   )
 }

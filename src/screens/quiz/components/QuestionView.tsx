@@ -11,6 +11,7 @@ import {
 } from '@/domain/quiz'
 import { useDispatch, useGame } from '@/store/game-context'
 import { useFeedback } from '@/store/use-feedback'
+import { useIsCompact } from '../use-is-compact'
 import { useQuestionText } from '../use-question-text'
 import { MascotCard } from './MascotCard'
 import { OptionButton } from './OptionButton'
@@ -19,6 +20,7 @@ export function QuestionView({ onAnswered }: { onAnswered(): void }): ReactEleme
   const { t } = useTranslation('quiz')
   const getText = useQuestionText()
   const question = useGame(getTodaysQuestion)
+  const isCompact = useIsCompact()
   const dispatch = useDispatch()
   const playFeedback = useFeedback()
 
@@ -50,7 +52,7 @@ export function QuestionView({ onAnswered }: { onAnswered(): void }): ReactEleme
         })}
         mood="content"
       >
-        <Text variant="heading" testID="quiz-question">
+        <Text variant={isCompact ? 'body' : 'heading'} weight="bold" testID="quiz-question">
           {getText(question.questionKey)}
         </Text>
       </MascotCard>

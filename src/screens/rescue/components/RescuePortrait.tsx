@@ -11,9 +11,9 @@ import type { Plant } from '@/domain/plant'
 import { CareScene } from '@/graphics/care/CareScene'
 import { getCareViewport, getSpeechBottom } from '@/graphics/care/care-geometry'
 
-const HEIGHT_RATIO = 0.34
+const HEIGHT_RATIO = 0.32
 const MIN_HEIGHT = 210
-const SCENE_INSETS = { top: 56, bottom: 0 }
+const SCENE_INSETS = { top: 48, bottom: 0 }
 
 /** The plant with its line, above its name and health. */
 export function RescuePortrait({ plant, speech }: { plant: Plant; speech: string }): ReactElement {
@@ -51,7 +51,9 @@ export function RescuePortrait({ plant, speech }: { plant: Plant; speech: string
           className="absolute inset-x-0 top-0 justify-end px-3 pt-2"
           style={{ minHeight: getSpeechBottom(viewport, plant) }}
         >
-          <SpeechBubble text={speech} />
+          <View className="max-w-[260px] self-center">
+            <SpeechBubble text={speech} />
+          </View>
         </View>
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 px-1">
