@@ -1,5 +1,5 @@
 import type { SQLiteDatabase } from 'expo-sqlite'
-import initializeSqlJs, { type Database, type SqlValue } from 'sql.js'
+import initializeSqlJs, { type Database, type SqlValue, type Statement } from 'sql.js'
 
 const WRITE_STATEMENT_PATTERN = /^\s*(insert|update|delete|replace)\b/i
 
@@ -23,6 +23,8 @@ export interface TestDatabase {
 
 export function createTestDatabase(initialBytes?: Uint8Array): TestDatabase {
   let connection: Database | undefined
+  /** sql.js frees every statement when it exports or closes the connection. */
+  const statementsBySql = new Map<string, Statement>()
   let writesUntilFailure = Number.POSITIVE_INFINITY
 
   function getConnection(): Database {
@@ -37,17 +39,21 @@ export function createTestDatabase(initialBytes?: Uint8Array): TestDatabase {
   }
 
   function createClient(target: Database): SQLiteDatabase {
+    /** Reuses prepared statements, as the app does with expo-sqlite. */
+    function bindStatement(sql: string, parameters: (SqlValue | undefined)[]): Statement {
+      const statement = statementsBySql.get(sql) ?? target.prepare(sql)
+      statementsBySql.set(sql, statement)
+      // expo-sqlite binds undefined as NULL, while sql.js throws.
+      statement.bind(parameters.map((value) => value ?? null))
+      return statement
+    }
+
     const client = {
       execSync: (sql: string) => void target.exec(sql),
       prepareSync: (sql: string) => ({
         executeSync(parameters: (SqlValue | undefined)[]) {
           if (WRITE_STATEMENT_PATTERN.test(sql)) recordWrite(sql)
-          // expo-sqlite binds undefined as NULL, while sql.js throws.
-          const rows = selectRows(
-            target,
-            sql,
-            parameters.map((value) => value ?? null),
-          )
+          const rows = readRows(bindStatement(sql, parameters), (row) => row.getAsObject())
           return {
             changes: target.getRowsModified(),
             getAllSync: () => rows,
@@ -55,7 +61,7 @@ export function createTestDatabase(initialBytes?: Uint8Array): TestDatabase {
           }
         },
         executeForRawResultSync: (parameters: SqlValue[]) => ({
-          getAllSync: () => target.exec(sql, parameters)[0]?.values ?? [],
+          getAllSync: () => readRows(bindStatement(sql, parameters), (row) => row.get()),
         }),
       }),
     }
@@ -71,6 +77,7 @@ export function createTestDatabase(initialBytes?: Uint8Array): TestDatabase {
       const sqlJs = await sqlJsPromise
       const bytes = connection?.export() ?? initialBytes
       connection?.close()
+      statementsBySql.clear()
       connection = new sqlJs.Database(bytes)
       return createClient(connection)
     },
@@ -79,12 +86,13 @@ export function createTestDatabase(initialBytes?: Uint8Array): TestDatabase {
       writesUntilFailure = writeNumber
     },
 
-    query: (sql) => selectRows(getConnection(), sql, []),
+    query: (sql) => readRows(getConnection().prepare(sql), (row) => row.getAsObject()),
 
     exportBytes(): Uint8Array {
       // sql.js reopens the connection to export it, which resets its pragmas.
       const [pragma] = database.query('PRAGMA foreign_keys')
       const bytes = getConnection().export()
+      statementsBySql.clear()
       getConnection().exec(`PRAGMA foreign_keys = ${pragma?.foreign_keys}`)
       return bytes
     },
@@ -92,17 +100,8 @@ export function createTestDatabase(initialBytes?: Uint8Array): TestDatabase {
   return database
 }
 
-function selectRows(
-  connection: Database,
-  sql: string,
-  parameters: SqlValue[],
-): Record<string, SqlValue>[] {
-  const statement = connection.prepare(sql, parameters)
-  try {
-    const rows = []
-    while (statement.step()) rows.push(statement.getAsObject())
-    return rows
-  } finally {
-    statement.free()
-  }
+function readRows<Row>(statement: Statement, readRow: (statement: Statement) => Row): Row[] {
+  const rows: Row[] = []
+  while (statement.step()) rows.push(readRow(statement))
+  return rows
 }

@@ -13,8 +13,8 @@ import { prepareRowWriter } from './statements'
 export interface JournalQueries {
   /** The entries of one plant, or of every plant without `plantId`, oldest first. */
   readJournal(plantId?: string): JournalEntry[]
-  /** Appends `entry`, and drops the plant's oldest entry of that category past its limit. */
   writeEntry(entry: JournalEntry): void
+  /** Records `event`, and drops the plant's oldest entries of that category past its limit. */
   writeEvent(event: GameEvent): void
 }
 
@@ -38,14 +38,15 @@ export function createJournalQueries(database: Database): JournalQueries {
     .prepare()
 
   function writeEntry(entry: JournalEntry): void {
-    const entryCategory = CATEGORY_BY_ENTRY_TYPE[entry.type]
     // SQLite assigns the next id to a null integer primary key.
-    writeRow({ ...entry, id: undefined, category: entryCategory })
-    pruneGroup.run({
-      plantId: entry.plantId,
-      category: entryCategory,
-      limit: JOURNAL_LIMITS[entryCategory],
-    })
+    writeRow({ ...entry, id: undefined, category: CATEGORY_BY_ENTRY_TYPE[entry.type] })
+  }
+
+  function writeBoundedEntry(entry: JournalEntry): void {
+    writeEntry(entry)
+    const entryCategory = CATEGORY_BY_ENTRY_TYPE[entry.type]
+    const limit = JOURNAL_LIMITS[entryCategory]
+    pruneGroup.run({ plantId: entry.plantId, category: entryCategory, limit })
   }
 
   /** Deletes the latest care entry and what it caused in the same instant. */
@@ -69,7 +70,7 @@ export function createJournalQueries(database: Database): JournalQueries {
     writeEntry,
     writeEvent(event: GameEvent): void {
       if (event.type === 'careUndone') deleteUndoneCare(event)
-      else writeEntry(createJournalEntry(event.type, event))
+      else writeBoundedEntry(createJournalEntry(event.type, event))
     },
   }
 }
