@@ -20,8 +20,8 @@ export function PlantProfile({ plant }: { plant: Plant }): ReactElement {
   const appearance = getAppearance(plant)
   const { status, endedAt } = plant
   return (
-    <View className="flex-row items-center gap-4">
-      <View className="w-28">
+    <View className="flex-row items-center gap-3">
+      <View className="w-24">
         <PlantStand
           appearance={appearance}
           spriteSize={96}

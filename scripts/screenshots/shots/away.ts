@@ -21,10 +21,10 @@ function createDismissals(dismissalCount: number): (page: Page) => Promise<void>
 }
 
 export const shots: Shot[] = [
-  { name: 'care-only', scenario: 'one-seedling', route, prepare: createAbsence(30) },
+  { name: 'care-only', scenario: 'one-seedling', route, prepare: createAbsence(13) },
   { name: 'growth', scenario: 'showcase', route, prepare: createAbsence(72) },
   { name: 'trouble', scenario: 'trouble', route, prepare: createAbsence(24) },
-  { name: 'thousand-plants', scenario: 'thousand-plants', route, prepare: createAbsence(96) },
+  { name: 'thousand-plants', scenario: 'thousand-plants', route, prepare: createAbsence(48) },
   { name: 'all-wilted', scenario: 'one-seedling', route, prepare: createAbsence(720) },
   { name: 'goodbye', scenario: 'celebrations', route },
   { name: 'new-stage', scenario: 'celebrations', route, prepare: createDismissals(1) },

@@ -5,13 +5,13 @@ import type { Shot } from '../shot'
 import { createScroll } from '../steps'
 
 const SEEDLING = { scenario: 'one-seedling', route: '/plant/plant-1/journal' } as const
-const VISIT_COUNT = 4
+const VISIT_COUNT = 5
 
-/** Scenarios have no journal, so this writes one by visiting and caring every other day. */
+/** Scenarios have no journal, so this writes one by visiting and caring daily. */
 async function playVisits(page: Page): Promise<void> {
   const dismissButton = page.getByTestId('celebration-dismiss')
   for (let visitIndex = 0; visitIndex < VISIT_COUNT; visitIndex++) {
-    await advanceClock(page, 2 * DAY_MS)
+    await advanceClock(page, DAY_MS)
     await page.getByTestId('away-care').click()
     await waitForStableFrame(page)
     if (await dismissButton.isVisible()) {

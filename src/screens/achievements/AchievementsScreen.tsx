@@ -4,6 +4,7 @@ import { CoinBalance } from '@/components/CoinBalance'
 import { SectionTabs } from '@/components/SectionTabs'
 import { BackHeader } from '@/components/ui/BackHeader'
 import { Screen } from '@/components/ui/Screen'
+import { Text } from '@/components/ui/Text'
 import { BadgeSection } from './components/BadgeSection'
 import { CollectionSection } from './components/CollectionSection'
 
@@ -15,11 +16,15 @@ export function AchievementsScreen(): ReactElement {
   return (
     <Screen
       header={
-        <BackHeader title={t('title')}>
+        <BackHeader>
           <CoinBalance />
         </BackHeader>
       }
     >
+      {/* A large balance leaves the header too narrow for the title. */}
+      <Text role="heading" variant="display">
+        {t('title')}
+      </Text>
       <SectionTabs
         sections={SECTIONS}
         selectedSection={section}

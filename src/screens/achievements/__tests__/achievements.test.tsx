@@ -65,7 +65,7 @@ test('the collection separates grown and bloomed species from those never owned'
   expect(screen.getByText('Fully grown: 1 of 12')).toBeOnTheScreen()
   expect(screen.getByText('Bloomed: 1 of 8')).toBeOnTheScreen()
   expect(screen.getByTestId('collection-moth-orchid')).toHaveTextContent(/Grown.*Bloomed/)
-  expect(screen.getAllByText('Not grown yet')).toHaveLength(11)
+  expect(screen.getAllByText('Not adopted yet')).toHaveLength(11)
 })
 
 test('a collection tile opens its species', async () => {
