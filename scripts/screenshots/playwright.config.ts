@@ -5,6 +5,8 @@ export default defineConfig({
   ...baseConfig,
   testDir: '.',
   testMatch: 'capture.ts',
+  fullyParallel: true,
+  workers: '50%',
   outputDir: '../../test-results/screenshots',
   use: { ...baseConfig.use, deviceScaleFactor: 2 },
 })

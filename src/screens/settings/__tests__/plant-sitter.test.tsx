@@ -49,6 +49,6 @@ test('an active pause can be extended', async () => {
 test('ending the pause restores the alerts', async () => {
   const app = await openSheet(PAUSED_INDEFINITELY)
   await pressButtons(app, "I'm back")
-  expect(screen.getByText("Pause while you're away")).toBeOnTheScreen()
+  expect(screen.getByText("Pause while you’re away")).toBeOnTheScreen()
   expect(app.services.notifier.getPendingAlerts()).not.toEqual([])
 })
