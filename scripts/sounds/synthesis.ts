@@ -1,4 +1,4 @@
-export const SAMPLE_RATE = 22050
+const SAMPLE_RATE = 22050
 
 /** Mono samples that begin `startSeconds` into the mix. */
 export type Voice = { startSeconds: number; samples: number[] }

@@ -16,7 +16,7 @@ const SUMMARY_EVENT_TYPES = [
   'rootRotCured',
   'departed',
 ] as const satisfies readonly EventType[]
-export type SummaryEventType = (typeof SUMMARY_EVENT_TYPES)[number]
+type SummaryEventType = (typeof SUMMARY_EVENT_TYPES)[number]
 
 const MAX_SAMPLE_COUNT = 3
 

@@ -6,7 +6,7 @@ import type { GameState } from './game-state'
 import { isItemOwned } from './inventory'
 import { getToxicPlantsInReach } from './pet-reach'
 
-export const HUMIDIFIER_MIN_HUMIDITY = 40
+const HUMIDIFIER_MIN_HUMIDITY = 40
 
 interface SeasonSpan {
   season: Season

@@ -1,23 +1,21 @@
 import type { CareType, Pest, Plant } from './plant'
 
-export const EVENT_TYPES = [
-  'adopted',
-  'rescued',
-  'propagated',
-  'grew',
-  'died',
-  'departed',
-  'bloomed',
-  'cuttingTaken',
-  'pestAppeared',
-  'pestRemoved',
-  'rootRotStarted',
-  'rootRotCured',
-  'nibbled',
-  'cared',
-  'careUndone',
-] as const
-export type EventType = (typeof EVENT_TYPES)[number]
+export type EventType =
+  | 'adopted'
+  | 'rescued'
+  | 'propagated'
+  | 'grew'
+  | 'died'
+  | 'departed'
+  | 'bloomed'
+  | 'cuttingTaken'
+  | 'pestAppeared'
+  | 'pestRemoved'
+  | 'rootRotStarted'
+  | 'rootRotCured'
+  | 'nibbled'
+  | 'cared'
+  | 'careUndone'
 
 /** Something that happened to a plant. It feeds the journal, summaries and lifetime records. */
 export interface GameEvent {

@@ -30,7 +30,7 @@ export interface Room {
   decorSlots: Readonly<Partial<Record<DecorSlotId, DecorId>>>
 }
 
-export interface OwnedItem {
+interface OwnedItem {
   itemId: ItemId
   kind: ItemKind
   acquiredAt: number
@@ -99,7 +99,7 @@ export const COUNTER_NAMES = [
 ] as const
 export type CounterName = (typeof COUNTER_NAMES)[number]
 
-export interface SpeciesRecord {
+interface SpeciesRecord {
   highestStage: Stage
   hasBloomed: boolean
 }

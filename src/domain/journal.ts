@@ -5,12 +5,12 @@ import type { CareType, Pest } from './plant'
 
 export type JournalEntryType = Exclude<EventType, 'careUndone'>
 
-export const JOURNAL_CATEGORIES = ['milestone', 'incident', 'care'] as const
-export type JournalCategory = (typeof JOURNAL_CATEGORIES)[number]
+export type JournalCategory = 'milestone' | 'bloom' | 'incident' | 'care'
 
 /** Entries kept for each plant. A life has at most five milestones, so none is ever dropped. */
 export const JOURNAL_LIMITS: Record<JournalCategory, number> = {
   milestone: 5,
+  bloom: 10,
   incident: 40,
   care: 60,
 }
@@ -22,7 +22,7 @@ export const CATEGORY_BY_ENTRY_TYPE: Record<JournalEntryType, JournalCategory> =
   grew: 'milestone',
   died: 'milestone',
   departed: 'milestone',
-  bloomed: 'incident',
+  bloomed: 'bloom',
   cuttingTaken: 'incident',
   pestAppeared: 'incident',
   pestRemoved: 'incident',

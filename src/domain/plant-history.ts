@@ -9,7 +9,7 @@ export interface TimelineEntry extends JournalEntry {
   index: number
 }
 
-export interface CareRecord {
+interface CareRecord {
   index: number
   at: number
   careType: CareType

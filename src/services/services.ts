@@ -14,7 +14,7 @@ export interface KeyValueStorage {
   setItem(key: string, value: string): Promise<void>
 }
 
-export interface DeviceLocale {
+interface DeviceLocale {
   /** BCP 47 tags in order of preference. */
   getLanguageTags(): string[]
   getRegionCode(): string | null
@@ -25,7 +25,7 @@ export interface AppLifecycle {
   subscribe(listener: (isForeground: boolean) => void): () => void
 }
 
-export interface Network {
+interface Network {
   isOnline(): Promise<boolean>
 }
 

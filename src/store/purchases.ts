@@ -11,17 +11,17 @@ import type { Product, StoreTransaction } from '@/services/billing'
 import type { Services } from '@/services/services'
 import type { GameStore } from './game-store'
 
-export type Catalog =
+type Catalog =
   | { status: 'loading' | 'offline' | 'unreachable' }
   | { status: 'ready'; products: readonly Product[] }
 
-export interface PurchaseOutcome {
+interface PurchaseOutcome {
   /** `interrupted` is a rejection of `Billing.buy`: the result is unknown until the next restore. */
   status: PurchaseStatus | 'offline' | 'interrupted'
   productId: CoinPackId
 }
 
-export interface PurchaseSnapshot {
+interface PurchaseSnapshot {
   catalog: Catalog
   /** The product whose checkout is in progress. */
   activeProductId: CoinPackId | null

@@ -1,7 +1,7 @@
 import { BLACK, ensureContrast, getContrastRatio, mixColors, WHITE } from './color-math'
 import { ACCENTS, type Accent, type ColorName } from './color-names'
 
-export type Colors = Readonly<Record<ColorName, string>>
+type Colors = Readonly<Record<ColorName, string>>
 
 export interface Palette {
   isDark: boolean
@@ -23,7 +23,9 @@ const ACCENT_COLORS: Record<Accent, { onLight: string; onDark: string; tint: str
   pest: { onLight: '#96402A', onDark: '#F0AB94', tint: '#F8E6DD' },
 }
 
-function getNeutralColors(background: string, isDark: boolean) {
+type NeutralColorName = 'card' | 'inset' | 'outline' | 'foreground' | 'muted' | 'onAccent'
+
+function getNeutralColors(background: string, isDark: boolean): Pick<Colors, NeutralColorName> {
   return isDark
     ? {
         card: mixColors(background, WHITE, 0.08),

@@ -12,7 +12,7 @@ const REMARK_MS = 5000
 const ARRIVAL_WINDOW_MS = 2 * MINUTE_MS
 
 /** The key, under a personality, of a line that replaces the mood line for `REMARK_MS`. */
-export type Remark =
+type Remark =
   `thanks.${CareType | 'cutting'}` | `tooMuch.${CareUndo['careType']}` | `greeting.line${1 | 2}`
 
 export interface Speech {
@@ -37,7 +37,7 @@ export function useSpeech(plant: Plant): Speech {
     absence !== null &&
     plant.createdAt <= absence.startedAt &&
     now - absence.endedAt < ARRIVAL_WINDOW_MS
-  // `absence` also changes when its summary closes, so the greeting is not spent behind that.
+  // `absence` also changes when its summary closes, which restarts the greeting timeout.
   useEffect(() => {
     if (!absence || !isGreetingDue) return
     setRemark({ key: (seed + absence.endedAt) % 2 === 0 ? 'greeting.line1' : 'greeting.line2' })
