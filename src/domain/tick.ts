@@ -5,10 +5,11 @@ import { advanceGameClock, type GameClock } from './game-clock'
 import type { GameState } from './game-state'
 import { isPaused, PAUSED_INDEFINITELY } from './pause'
 import type { Plant } from './plant'
+import { clampPlantTimestamps } from './plant-timestamps'
 import { recordEvents } from './progress'
 import { RESCUE_REWARD_COINS } from './rescue'
 import { removePlantFromSlot, setRoom } from './room-layout'
-import { advancePlant } from './simulation/advance-plant'
+import { advancePlant, MAX_PLAUSIBLE_GAP_MS } from './simulation/advance-plant'
 
 export interface Tick extends Transition {
   /**
@@ -30,7 +31,8 @@ export function advanceGame(state: GameState, deviceTime: number): Tick {
   state.plants.forEach((plant) => {
     const update = advancePlant(plant, environment, clock.now)
     plants.set(plant.id, update.plant)
-    if (update.plant.ageHours !== plant.ageHours) steppedPlants.push(update.plant)
+    const hasSkippedTime = update.plant.lastTickAt - plant.lastTickAt > MAX_PLAUSIBLE_GAP_MS
+    if (hasSkippedTime || update.plant.ageHours !== plant.ageHours) steppedPlants.push(update.plant)
     for (const event of update.events) events.push(event)
   })
   events.sort((first, second) => first.at - second.at)
@@ -56,23 +58,26 @@ function applyEventEffects(state: GameState, { type, plant }: GameEvent): GameSt
 
 /** Accepts `clock`, which is earlier than `state.clock`, so that no timestamp is in its future. */
 function rewindTimestamps(state: GameState, clock: GameClock): Tick {
-  const clampTime = (timestampMs: number): number => Math.min(timestampMs, clock.now)
   const steppedPlants = [...state.plants.values()].map((plant) => ({
-    ...plant,
-    createdAt: clampTime(plant.createdAt),
+    ...clampPlantTimestamps(plant, clock.now),
     lastTickAt: clock.now,
-    lastCuttingAt: plant.lastCuttingAt === null ? null : clampTime(plant.lastCuttingAt),
-    endedAt: plant.endedAt === null ? null : clampTime(plant.endedAt),
   }))
   return {
     state: {
       ...state,
       clock,
       plants: new Map(steppedPlants.map((plant) => [plant.id, plant])),
-      pausedUntil: isPaused(state) ? PAUSED_INDEFINITELY : null,
+      pausedUntil: rewindPause(state, clock),
       progress: { ...state.progress, lastPlayDate: clock.latestDate },
     },
     events: [],
     steppedPlants,
   }
+}
+
+/** A pause keeps its end date, unless that date was chosen in the wrong year. */
+function rewindPause(state: GameState, clock: GameClock): number | null {
+  const { pausedUntil } = state
+  if (pausedUntil === null || pausedUntil - clock.now <= MAX_PLAUSIBLE_GAP_MS) return pausedUntil
+  return isPaused(state) ? PAUSED_INDEFINITELY : null
 }

@@ -1,5 +1,8 @@
-import { createTestPlant, createTestState, TEST_NOW } from '@test/factories'
+import { createTestInfestation, createTestPlant, createTestState, TEST_NOW } from '@test/factories'
+import { ALL_SPECIES } from '@/content/species'
 import { DAY_MS, HOUR_MS } from '../calendar'
+import { careForAllPlants } from '../care-actions'
+import type { GameState } from '../game-state'
 import { endPause, PAUSED_INDEFINITELY, startPause } from '../pause'
 import { advanceGame } from '../tick'
 import { advanceHours, expectAccepted, getPlant } from './helpers'
@@ -34,10 +37,32 @@ describe('a clock that is set back', () => {
     expect(getPlant(advanceGame(behind, TEST_NOW + 6 * HOUR_MS).state).ageHours).toBe(6)
   })
 
-  describe('after a slip to 2037', () => {
-    const pausedState = { ...state, pausedUntil: new Date(2037, 0, 1).getTime() }
-    const slipped = advanceGame(pausedState, new Date(2037, 0, 1).getTime()).state
-    const corrected = advanceGame(slipped, TEST_NOW).state
+  test('clamps the start of an infestation once the earlier time is accepted', () => {
+    const futureTime = new Date(2037, 0, 1).getTime()
+    const infestations = [createTestInfestation('mealybug', 1, futureTime)]
+    const plants = [createTestPlant({ infestations }, futureTime)]
+    const corrected = advanceGame(createTestState({ plants }, futureTime), TEST_NOW).state
+    const accepted = advanceGame(corrected, TEST_NOW + DAY_MS).state
+    expect(getPlant(accepted).infestations[0]?.startedAt).toBe(TEST_NOW + DAY_MS)
+  })
+
+  describe('after a jump to 2037', () => {
+    const jumpAndCorrect = (game: GameState) =>
+      advanceGame(advanceGame(game, new Date(2037, 0, 1).getTime()).state, TEST_NOW).state
+    const corrected = jumpAndCorrect(state)
+
+    test('finds the plant unharmed', () => {
+      expect(getPlant(corrected)).toMatchObject({ status: 'active', health: 100, ageHours: 0 })
+    })
+
+    test('keeps the end date of a pause', () => {
+      const pausedUntil = TEST_NOW + 7 * DAY_MS
+      const accepted = advanceGame(
+        jumpAndCorrect({ ...state, pausedUntil }),
+        TEST_NOW + DAY_MS,
+      ).state
+      expect(accepted.pausedUntil).toBe(pausedUntil)
+    })
 
     test('is not accepted within 24 hours', () => {
       expect(advanceGame(corrected, TEST_NOW + 23 * HOUR_MS).state.clock.latestDate).toBe(
@@ -90,4 +115,18 @@ describe('celebrations', () => {
   test('are dropped for plants that died afterwards', () => {
     expect(advanceHours(createTestState({ plants }), 14 * 24).state.celebrations).toEqual([])
   })
+})
+
+test('beside a humidifier the easy species survive a year of weekends off', () => {
+  const plants = ALL_SPECIES.filter(({ difficulty }) => difficulty === 1).map(({ id }) =>
+    createTestPlant({ id, speciesId: id }),
+  )
+  let game = createTestState({ plants, ownedItemIds: ['humidifier'] })
+
+  for (let visitIndex = 0; visitIndex < 52 * 5; visitIndex++) {
+    const isFriday = visitIndex % 5 === 4
+    game = advanceHours(expectAccepted(careForAllPlants(game)).state, isFriday ? 72 : 24).state
+  }
+
+  expect([...game.plants.values()].filter(({ status }) => status === 'dead')).toEqual([])
 })

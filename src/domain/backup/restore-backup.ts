@@ -2,6 +2,7 @@ import type { GameState } from '../game-state'
 import type { Save } from '../journal'
 import { PAUSED_INDEFINITELY } from '../pause'
 import type { Plant } from '../plant'
+import { clampPlantTimestamps } from '../plant-timestamps'
 import { refreshLight } from '../room-layout'
 import type { Backup } from './backup-schema'
 import { mergeLedgers } from './merge-ledgers'
@@ -15,7 +16,6 @@ export function restoreBackup(backup: Backup, device: GameState): Save {
   const { progress } = backup
   const isPlayDateInFuture = progress.lastPlayDate > clock.latestDate
   const ledgers = mergeLedgers(backup, device)
-  const clampTime = (timestampMs: number): number => Math.min(timestampMs, clock.now)
   const clampRow = <Row extends { at: number }>(row: Row): Row =>
     row.at > clock.now ? { ...row, at: clock.now } : row
 
@@ -28,7 +28,7 @@ export function restoreBackup(backup: Backup, device: GameState): Save {
     settings: { ...device.settings, ...backup.settings },
     ownedItems: backup.ownedItems.map((item) => ({
       ...item,
-      acquiredAt: clampTime(item.acquiredAt),
+      acquiredAt: Math.min(item.acquiredAt, clock.now),
     })),
     visits: ledgers.visits.map(clampRow),
     progress: isPlayDateInFuture ? { ...progress, lastPlayDate: clock.latestDate } : progress,
@@ -36,17 +36,7 @@ export function restoreBackup(backup: Backup, device: GameState): Save {
   }
 
   function resumePlant(plant: Plant): Plant {
-    const clampedPlant = {
-      ...plant,
-      createdAt: clampTime(plant.createdAt),
-      lastTickAt: clampTime(plant.lastTickAt),
-      lastCuttingAt: plant.lastCuttingAt === null ? null : clampTime(plant.lastCuttingAt),
-      endedAt: plant.endedAt === null ? null : clampTime(plant.endedAt),
-      infestations: plant.infestations.map((infestation) => ({
-        ...infestation,
-        startedAt: clampTime(infestation.startedAt),
-      })),
-    }
+    const clampedPlant = clampPlantTimestamps(plant, clock.now)
     if (plant.status !== 'active' || plant.lastTickAt === clock.now) return clampedPlant
     return refreshLight(state, { ...clampedPlant, lastTickAt: clock.now })
   }
