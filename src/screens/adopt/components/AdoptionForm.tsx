@@ -12,6 +12,7 @@ import { Card } from '@/components/ui/Card'
 import { Chip } from '@/components/ui/Chip'
 import { Screen } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
+import { useSpriteDescription } from '@/components/use-sprite-description'
 import type { SpeciesId } from '@/content/species'
 import { adoptPlant, getAdoptionPrice } from '@/domain/adoption'
 import { getSpeciesAppearance } from '@/domain/species-appearance'
@@ -27,6 +28,7 @@ const TALL_WINDOW_HEIGHT = 780
 
 export function AdoptionForm({ speciesId }: { speciesId: SpeciesId }): ReactElement {
   const { t } = useTranslation(['adopt', 'common', 'species'])
+  const describeSprite = useSpriteDescription()
   const { random } = useServices()
   const dispatch = useDispatch()
   const playFeedback = useFeedback()
@@ -39,6 +41,7 @@ export function AdoptionForm({ speciesId }: { speciesId: SpeciesId }): ReactElem
   const price = useGame((game) => getAdoptionPrice(game, speciesId))
   const missingCoins = useGame((game) => (game.plants.has(plantId) ? 0 : price - game.coins))
   const species = t(`species:${speciesId}.name`)
+  const appearance = getSpeciesAppearance(speciesId, 0)
   const suggestedName = t(`species:${speciesId}.suggestedName`)
 
   const submitForm = (): void => {
@@ -68,13 +71,9 @@ export function AdoptionForm({ speciesId }: { speciesId: SpeciesId }): ReactElem
     >
       {(isTall || !isKeyboardVisible) && (
         <PlantStand
-          appearance={getSpeciesAppearance(speciesId, 0)}
+          appearance={appearance}
           spriteSize={isTall && !isKeyboardVisible ? 192 : 128}
-          accessibilityLabel={t('common:spriteDescription', {
-            species,
-            stage: t('common:stages.0'),
-            mood: t('common:moods.content'),
-          })}
+          accessibilityLabel={describeSprite(appearance)}
         />
       )}
       {missingCoins > 0 ? (

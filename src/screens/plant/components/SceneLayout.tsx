@@ -7,6 +7,7 @@ import { SpeechBubble } from '@/components/SpeechBubble'
 import { useBottomInset } from '@/components/ui/bottom-inset'
 import { Screen } from '@/components/ui/Screen'
 import { useRoomAmbience } from '@/components/use-room-ambience'
+import { useSpriteDescription } from '@/components/use-sprite-description'
 import { getAppearance } from '@/domain/appearance'
 import type { Plant } from '@/domain/plant'
 import { CareScene } from '@/graphics/care/CareScene'
@@ -39,7 +40,8 @@ export function SceneLayout({
   onMorePress,
   children,
 }: SceneLayoutProps): ReactElement {
-  const { t } = useTranslation(['plant', 'common', 'species'])
+  const { t } = useTranslation('plant')
+  const describeSprite = useSpriteDescription()
   const { top: topInset } = useSafeAreaInsets()
   const bottomInset = useBottomInset()
   const ambience = useRoomAmbience()
@@ -94,11 +96,7 @@ export function SceneLayout({
       >
         <Pressable
           role="button"
-          aria-label={t('common:spriteDescription', {
-            species: t(`species:${plant.speciesId}.name`),
-            stage: t(`common:stages.${plant.stage}`),
-            mood: t(`common:moods.${appearance.mood}`),
-          })}
+          aria-label={describeSprite(appearance)}
           aria-valuetext={speechText}
           accessibilityHint={t('talkHint')}
           onPress={() => onPlantPress()}

@@ -5,6 +5,7 @@ import { SpeechBubble } from '@/components/SpeechBubble'
 import { Badge } from '@/components/ui/Badge'
 import { Text } from '@/components/ui/Text'
 import { useRoomAmbience } from '@/components/use-room-ambience'
+import { useSpriteDescription } from '@/components/use-sprite-description'
 import { getAppearance } from '@/domain/appearance'
 import { getMeterReading } from '@/domain/meter-readings'
 import type { Plant } from '@/domain/plant'
@@ -17,7 +18,8 @@ const SCENE_INSETS = { top: 48, bottom: 0 }
 
 /** The plant with its line, above its name and health. */
 export function RescuePortrait({ plant, speech }: { plant: Plant; speech: string }): ReactElement {
-  const { t } = useTranslation(['rescue', 'common', 'species'])
+  const { t } = useTranslation(['rescue', 'species'])
+  const describeSprite = useSpriteDescription()
   const ambience = useRoomAmbience()
   const windowSize = useWindowDimensions()
   const [width, setWidth] = useState(windowSize.width)
@@ -32,11 +34,7 @@ export function RescuePortrait({ plant, speech }: { plant: Plant; speech: string
         <View
           accessible
           role="img"
-          aria-label={t('common:spriteDescription', {
-            species,
-            stage: t(`common:stages.${plant.stage}`),
-            mood: t(`common:moods.${appearance.mood}`),
-          })}
+          aria-label={describeSprite(appearance)}
           className="overflow-hidden rounded-card bg-inset"
         >
           <CareScene

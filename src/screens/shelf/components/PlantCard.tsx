@@ -8,6 +8,7 @@ import { Badge } from '@/components/ui/Badge'
 import { Card } from '@/components/ui/Card'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
+import { useSpriteDescription } from '@/components/use-sprite-description'
 import { getAppearance } from '@/domain/appearance'
 import { type AlertBadge, getAlertBadges } from '@/domain/mood'
 import type { Mood } from '@/domain/plant'
@@ -44,7 +45,8 @@ export const PlantCard = memo(function PlantCard({
 }: {
   plantId: string
 }): ReactElement | null {
-  const { t } = useTranslation(['shelf', 'common', 'species'])
+  const { t } = useTranslation(['shelf', 'common'])
+  const describeSprite = useSpriteDescription()
   const plant = useGame((game) => game.plants.get(plantId))
   if (!plant) return null
 
@@ -54,8 +56,7 @@ export const PlantCard = memo(function PlantCard({
   const isRescue = plant.isRescue && !isWilted
   const stage = t(`common:stages.${plant.stage}`)
   const mood = t(`common:moods.${appearance.mood}`)
-  const species = t(`species:${plant.speciesId}.name`)
-  const description = t('common:spriteDescription', { species, stage, mood })
+  const description = describeSprite(appearance)
   const labelSentences = [
     t('card.label', { name: plant.name, description }),
     ...badges.map((badge) => t(`card.alerts.${badge}`)),
