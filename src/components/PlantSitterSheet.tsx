@@ -4,8 +4,8 @@ import { View } from 'react-native'
 import { addDays, getLocalDate, type LocalDate } from '@/domain/calendar'
 import {
   endPause,
+  getActivePauseEnd,
   getPauseEndTime,
-  isPaused,
   PAUSED_INDEFINITELY,
   startPause,
 } from '@/domain/pause'
@@ -41,7 +41,7 @@ export function PlantSitterSheet({
   const { formatDate, formatTime } = useFormatters()
   const dispatch = useDispatch()
   const today = useGame((game) => getLocalDate(game.clock.now))
-  const pausedUntil = useGame((game) => (isPaused(game) ? game.pausedUntil : null))
+  const pausedUntil = useGame(getActivePauseEnd)
   const [draftUntil, setDraftUntil] = useState<number | null>(null)
   if (!isVisible && draftUntil !== null) setDraftUntil(null)
   const until = draftUntil ?? pausedUntil ?? getPauseEndTime(addDays(today, DEFAULT_DAY_COUNT))

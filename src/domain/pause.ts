@@ -20,6 +20,11 @@ export function isPaused({
   return pausedUntil !== null && pausedUntil > clock.now
 }
 
+/** The `pausedUntil` of the pause in progress, or null. An ended pause keeps its `pausedUntil`. */
+export function getActivePauseEnd(state: GameState): number | null {
+  return isPaused(state) ? state.pausedUntil : null
+}
+
 export function startPause(state: GameState, { until }: { until: number }): ActionResult {
   if (until <= state.clock.now) return refuseAction('notAvailable')
   return acceptAction({ ...checkpointPlants(state), pausedUntil: until })

@@ -1,12 +1,11 @@
 import { FlashList } from '@shopify/flash-list'
-import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useShallow } from 'zustand/react/shallow'
+import { EmptyScreen } from '@/components/EmptyScreen'
 import { BackHeader } from '@/components/ui/BackHeader'
 import { useBottomInset } from '@/components/ui/bottom-inset'
-import { EmptyState } from '@/components/ui/EmptyState'
 import { Screen } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
 import type { Plant } from '@/domain/plant'
@@ -20,21 +19,19 @@ function renderCard({ item }: { item: Plant }): ReactElement {
 }
 
 export function MemorialScreen(): ReactElement {
-  const { t } = useTranslation(['memorial', 'common'])
+  const { t } = useTranslation('memorial')
   const bottomInset = useBottomInset()
   const plants = useGame(useShallow(getEndedPlants))
   const header = <BackHeader title={t('title')} />
 
   if (plants.length === 0) {
     return (
-      <Screen header={header}>
-        <EmptyState
-          picture={<PixelIcon name="pressed-leaf" size={144} />}
-          title={t('empty.title')}
-          message={t('empty.message')}
-          action={{ label: t('common:buttons.goToShelf'), onPress: () => router.dismissTo('/') }}
-        />
-      </Screen>
+      <EmptyScreen
+        header={header}
+        picture="pressed-leaf"
+        title={t('empty.title')}
+        message={t('empty.message')}
+      />
     )
   }
   return (

@@ -2,20 +2,19 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useShallow } from 'zustand/react/shallow'
+import { EmptyScreen } from '@/components/EmptyScreen'
 import { RescueProgressCard } from '@/components/RescueProgressCard'
 import { BackHeader } from '@/components/ui/BackHeader'
 import { Button } from '@/components/ui/Button'
-import { EmptyState } from '@/components/ui/EmptyState'
 import { Screen } from '@/components/ui/Screen'
 import { getMood } from '@/domain/mood'
 import { findActiveRescue, getRescueOffer } from '@/domain/rescue'
-import { PixelIcon } from '@/graphics/sprites/PixelIcon'
 import { useGame } from '@/store/game-context'
 import { OfferView } from './components/OfferView'
 import { RescuePortrait } from './components/RescuePortrait'
 
 export function RescueScreen(): ReactElement {
-  const { t } = useTranslation(['rescue', 'common', 'voice'])
+  const { t } = useTranslation(['rescue', 'voice'])
   const offer = useGame(useShallow(getRescueOffer))
   const plant = useGame(findActiveRescue)
   const header = <BackHeader title={t('title')} />
@@ -41,13 +40,11 @@ export function RescueScreen(): ReactElement {
     )
   }
   return (
-    <Screen header={header}>
-      <EmptyState
-        picture={<PixelIcon name="rescue-box" size={144} />}
-        title={t('empty.title')}
-        message={t('empty.message')}
-        action={{ label: t('common:buttons.goToShelf'), onPress: () => router.dismissTo('/') }}
-      />
-    </Screen>
+    <EmptyScreen
+      header={header}
+      picture="rescue-box"
+      title={t('empty.title')}
+      message={t('empty.message')}
+    />
   )
 }

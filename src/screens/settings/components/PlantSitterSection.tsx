@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next'
 import { PlantSitterSheet } from '@/components/PlantSitterSheet'
 import { ListRow } from '@/components/ui/ListRow'
 import { RowGroup } from '@/components/ui/RowGroup'
-import { isPaused, PAUSED_INDEFINITELY } from '@/domain/pause'
+import { getActivePauseEnd, PAUSED_INDEFINITELY } from '@/domain/pause'
 import { useFormatters } from '@/i18n/formatters'
 import { useGame } from '@/store/game-context'
 
 export function PlantSitterSection(): ReactElement {
   const { t } = useTranslation('pause')
   const { formatDate } = useFormatters()
-  const pausedUntil = useGame((game) => (isPaused(game) ? game.pausedUntil : null))
+  const pausedUntil = useGame(getActivePauseEnd)
   const [isSheetVisible, setIsSheetVisible] = useState(false)
 
-  function getStatus(): string {
+  function getStatusText(): string {
     if (pausedUntil === null) return t('summary')
     if (pausedUntil === PAUSED_INDEFINITELY) return t('statusIndefinite')
     return t('statusUntilDate', { date: formatDate(pausedUntil) })
@@ -27,7 +27,7 @@ export function PlantSitterSection(): ReactElement {
           icon="luggage"
           accent={pausedUntil === null ? 'water' : 'primary'}
           title={t('title')}
-          subtitle={getStatus()}
+          subtitle={getStatusText()}
           onPress={() => setIsSheetVisible(true)}
         />
       </RowGroup>
