@@ -15,10 +15,6 @@ export function renderPlantScreen(
   return renderApp({ state, url: `/plant/${plant.id}` })
 }
 
-export function pressButton(app: RenderedApp, name: string | RegExp): Promise<void> {
-  return screen.findByRole('button', { name }).then((button) => app.user.press(button))
-}
-
 /** The number that the tile of `meter` displays. */
 export function getMeterValue(meter: DisplayedMeter): number {
   return Number(within(screen.getByTestId(`meter-${meter}`)).getByText(/^\d+$/).props.children)

@@ -61,7 +61,7 @@ async function launchApp(services: TestServices, url: string): ReturnType<typeof
     initialUrl: url,
     wrapper: (props) => <ServicesProvider services={services} {...props} />,
   })
-  // Lets the fonts and the save load.
+  // Waits for the fonts and the save to load.
   await act(() => jest.advanceTimersByTimeAsync(0))
   return view
 }

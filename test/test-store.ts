@@ -6,7 +6,7 @@ import { createFakeClock } from './fakes/clock'
 import { createTestServices, type TestServices } from './test-services'
 
 export interface TestGameOptions {
-  /** The save that the app finds. `null` is a fresh install. Defaults to `createTestState()`. */
+  /** The initial save. `null` is a fresh install. Defaults to `createTestState()`. */
   state?: GameState | null
   /** The device time at launch. Defaults to the time of `state`. */
   now?: number

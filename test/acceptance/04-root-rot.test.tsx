@@ -1,4 +1,5 @@
-import { getMeterValue, pressButton, renderPlantScreen } from '@test/plant-screen-driver'
+import { getMeterValue, renderPlantScreen } from '@test/plant-screen-driver'
+import { pressButton } from '@test/press-button'
 import { screen } from '@testing-library/react-native'
 import { HOUR_MS } from '@/domain/calendar'
 

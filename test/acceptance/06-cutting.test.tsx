@@ -1,5 +1,6 @@
 import { TEST_NOW } from '@test/factories'
-import { pressButton, renderPlantScreen } from '@test/plant-screen-driver'
+import { renderPlantScreen } from '@test/plant-screen-driver'
+import { pressButton } from '@test/press-button'
 import { screen } from '@testing-library/react-native'
 import { DAY_MS, HOUR_MS } from '@/domain/calendar'
 

@@ -1,5 +1,6 @@
 import { createTestInfestation } from '@test/factories'
-import { pressButton, renderPlantScreen } from '@test/plant-screen-driver'
+import { renderPlantScreen } from '@test/plant-screen-driver'
+import { pressButton } from '@test/press-button'
 import { screen } from '@testing-library/react-native'
 
 test('check 7: treating a spider mite of severity 3 twice removes it', async () => {

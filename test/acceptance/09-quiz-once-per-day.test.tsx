@@ -1,5 +1,5 @@
 import { createTestState } from '@test/factories'
-import { pressButton } from '@test/plant-screen-driver'
+import { pressButton } from '@test/press-button'
 import { getQuestionText } from '@test/quiz-screen-driver'
 import { renderApp } from '@test/render-app'
 import { screen } from '@testing-library/react-native'

@@ -26,7 +26,7 @@ test('check 11: with notifications denied the app works and Settings shows a ban
 
   await app.user.press(screen.getByTestId('back-button'))
   await app.user.press(await screen.findByTestId('tab-settings'))
-  expect(screen.getByText(/Your phone is blocking Potling's alerts/)).toBeOnTheScreen()
+  expect(screen.getByText(/Your phone is blocking Potling’s alerts/)).toBeOnTheScreen()
   await app.user.press(screen.getByRole('button', { name: 'Open phone settings' }))
 
   const methods = notifier.calls.map(({ method }) => method)

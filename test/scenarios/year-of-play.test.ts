@@ -89,11 +89,11 @@ describe('a year with one visit a day, suggested care only and no coin pack', ()
     },
   )
 
-  test('sends rescues to new homes', () => {
+  test('completes rescues', () => {
     expect(plants.filter((plant) => plant.status === 'departed').length).toBeGreaterThan(10)
   })
 
-  test('affords every item', () => {
+  test('earns enough coins for every item', () => {
     expect(ITEMS.filter(({ id }) => !isItemOwned(game, id))).toEqual([])
   })
 

@@ -28,7 +28,7 @@ function getExpectedKeys(language: Language) {
   return [...new Set(keys)].sort()
 }
 
-/** A form may omit the count only if it stands for the number 1 alone. */
+/** A form may omit the count only if it applies to the number 1 alone. */
 function isCountOptional(language: Language, key: string) {
   const rules = new Intl.PluralRules(language)
   return key.endsWith('_one') && rules.select(0) !== 'one' && rules.select(21) !== 'one'

@@ -105,7 +105,7 @@ test.each([
   },
 )
 
-test('a pending row that the store does not know ends as failed', async () => {
+test('a pending row with no store transaction ends as failed', async () => {
   const { services, purchases, relaunch, readLedger } = await createFixture()
   services.billing.mode = 'unreachable'
   await purchases.buyCoinPack('coins-handful')

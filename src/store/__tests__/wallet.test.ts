@@ -161,13 +161,13 @@ test(
       const app = await launchApp()
       const { database, billing } = app.services
       const payments = recordPayments(app.services)
-      const settleEverything: Command = () => {
+      const settleAllPurchases: Command = () => {
         database.failWrite(Number.POSITIVE_INFINITY)
         billing.mode = 'succeed'
         return app.restart()
       }
 
-      for (const runCommand of [...commands, settleEverything]) {
+      for (const runCommand of [...commands, settleAllPurchases]) {
         await runCommand(app)
         // Lets the checkout that a Retry starts run to its end.
         await new Promise((resolve) => setImmediate(resolve))

@@ -1,4 +1,5 @@
 import { createTestPlant, createTestState } from '@test/factories'
+import { pressModalButton } from '@test/press-button'
 import { type RenderedApp, renderApp } from '@test/render-app'
 import { act, screen } from '@testing-library/react-native'
 import { MINUTE_MS } from '@/domain/calendar'
@@ -23,19 +24,12 @@ function getPendingTypes({ services }: RenderedApp): string[] {
   return services.notifier.getPendingAlerts().map(({ type }) => type)
 }
 
-async function pressButton(app: RenderedApp, name: string): Promise<void> {
-  await app.user.press(await screen.findByRole('button', { name }))
-  // The first step ends a sheet's exit animation, and the second runs its `onClosed`.
-  await app.advanceTimers(500)
-  await app.advanceTimers(500)
-}
-
 test('the primer waits, and then shows a sample alert without the system prompt', async () => {
   const app = await renderSettings('undetermined', UNANSWERED)
   await app.advanceTimers(5000)
   expect(screen.queryByText(PRIMER_TITLE)).toBeNull()
   await app.advanceTimers(3000)
-  expect(await screen.findByLabelText(/^Example alert from Fern: I'm thirsty/)).toBeOnTheScreen()
+  expect(await screen.findByLabelText(/^Example alert from Fern: I’m thirsty/)).toBeOnTheScreen()
   expect(app.services.notifier.permission).toBe('undetermined')
 })
 
@@ -51,7 +45,7 @@ test('accepting the primer requests permission and schedules alerts', async () =
 test('a declined primer requests nothing and does not return', async () => {
   const app = await renderSettings('undetermined', UNANSWERED)
   await app.advanceTimers(8000)
-  await pressButton(app, 'Not now')
+  await pressModalButton(app, 'Not now')
   await app.restart()
   await app.advanceTimers(10_000)
   expect(screen.queryByText(PRIMER_TITLE)).toBeNull()
@@ -64,9 +58,9 @@ test('the primer is skipped when permission is already granted', async () => {
   expect(screen.queryByText(PRIMER_TITLE)).toBeNull()
 })
 
-test('the banner requests a permission that was never asked for', async () => {
+test('the banner requests an undetermined permission', async () => {
   const app = await renderSettings('undetermined')
-  await pressButton(app, 'Turn on alerts')
+  await pressModalButton(app, 'Turn on alerts')
   expect(screen.queryByText('Alerts are off')).toBeNull()
   expect(getPendingTypes(app)).toContain('thirst')
 })
@@ -92,18 +86,18 @@ test('a switch cancels the alerts of its type', async () => {
 
 test('the quiet hours picker saves each step', async () => {
   const app = await renderSettings('granted')
-  await pressButton(app, 'Quiet hours')
-  await pressButton(app, 'Start later')
-  await pressButton(app, 'End earlier')
+  await pressModalButton(app, 'Quiet hours')
+  await pressModalButton(app, 'Start later')
+  await pressModalButton(app, 'End earlier')
   await app.restart({ url: '/settings' })
   expect(screen.getByText(/^10:30\sPM to 7:30\sAM$/)).toBeOnTheScreen()
 })
 
 test('quiet hours can be switched off', async () => {
   const app = await renderSettings('granted')
-  await pressButton(app, 'Quiet hours')
+  await pressModalButton(app, 'Quiet hours')
   await app.user.press(screen.getByRole('switch', { name: 'Use quiet hours' }))
-  await pressButton(app, 'Done')
+  await pressModalButton(app, 'Done')
   expect(screen.getByRole('button', { name: 'Quiet hours' })).toHaveTextContent(/Off/)
 })
 
@@ -128,6 +122,6 @@ test('a tap on a deleted plant’s alert leads to the Shelf', async () => {
   const app = await renderApp({
     beforeLaunch: ({ notifier }) => notifier.tapAlert({ targetPlantId: 'plant-9' }),
   })
-  await pressButton(app, 'Go to my shelf')
+  await pressModalButton(app, 'Go to my shelf')
   expect(app.getPathname()).toBe('/')
 })

@@ -34,7 +34,7 @@ test('every damage cause has its own tip', () => {
   expect(tips.size).toBe(DAMAGE_CAUSES.length)
 })
 
-test('a departed rescue is a happy ending with no cause', async () => {
+test('a departed rescue is listed with no cause of death', async () => {
   await renderMemorial([createTestPlant({ status: 'departed', endedAt: TEST_NOW })])
 
   expect(screen.getByText('A happy ending')).toBeOnTheScreen()

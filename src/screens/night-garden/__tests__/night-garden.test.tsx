@@ -4,8 +4,7 @@ import {
   TEST_NOW,
   type TestStateOverrides,
 } from '@test/factories'
-import { pressButton } from '@test/plant-screen-driver'
-import { pressTwice } from '@test/press-twice'
+import { pressButton, pressTwice } from '@test/press-button'
 import { type RenderedApp, renderApp } from '@test/render-app'
 import { screen } from '@testing-library/react-native'
 import { HOUR_MS, MINUTE_MS } from '@/domain/calendar'

@@ -1,5 +1,6 @@
 import { createTestInfestation } from '@test/factories'
-import { getMeterValue, pressButton, renderPlantScreen } from '@test/plant-screen-driver'
+import { getMeterValue, renderPlantScreen } from '@test/plant-screen-driver'
+import { pressButton } from '@test/press-button'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { AccessibilityInfo } from 'react-native'
 
@@ -30,7 +31,7 @@ test.each([
   },
 )
 
-test('a suggested misting stays suggested, with no Undo, until its taps are used up', async () => {
+test('a suggested misting stays suggested, with no Undo, until its tap count reaches zero', async () => {
   const app = await renderPlantScreen({ humidity: 28 })
   expect(getButton('Mist')).toHaveAccessibilityValue({ text: 'Suggested, 2 taps' })
   expect(screen.getByText('×2')).toBeOnTheScreen()
@@ -62,6 +63,16 @@ test('Undo restores the meter that an overshoot raised', async () => {
   await pressButton(app, 'Undo')
 
   expect(getMeterValue('moisture')).toBe(70)
+})
+
+test('Undo reverts repeated overshoots together', async () => {
+  const app = await renderPlantScreen({ moisture: 60 })
+
+  await pressButton(app, 'Water')
+  await pressButton(app, 'Water')
+  await pressButton(app, 'Undo')
+
+  expect(getMeterValue('moisture')).toBe(60)
 })
 
 test('Undo revives a plant that the overfeeding killed', async () => {

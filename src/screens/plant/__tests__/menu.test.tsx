@@ -1,4 +1,5 @@
-import { pressButton, renderPlantScreen } from '@test/plant-screen-driver'
+import { renderPlantScreen } from '@test/plant-screen-driver'
+import { pressButton } from '@test/press-button'
 import type { RenderedApp } from '@test/render-app'
 import { fireEvent, screen, within } from '@testing-library/react-native'
 

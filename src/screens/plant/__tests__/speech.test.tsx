@@ -1,4 +1,5 @@
-import { pressButton, renderPlantScreen } from '@test/plant-screen-driver'
+import { renderPlantScreen } from '@test/plant-screen-driver'
+import { pressButton } from '@test/press-button'
 import { screen, within } from '@testing-library/react-native'
 import { HOUR_MS, MINUTE_MS } from '@/domain/calendar'
 import voice from '@/i18n/locales/en/voice.json'
@@ -51,7 +52,7 @@ test('the plant thanks the player for care, then returns to its need', async () 
   expect(Object.values(voice.cheerful.mood.hungry)).toContain(getSpeechText())
 })
 
-test('the plant protests at too much care', async () => {
+test('excess care shows the tooMuch line', async () => {
   const app = await renderPlantScreen({ personality: 'dramatic', nutrients: 80 })
 
   await pressButton(app, 'Feed')

@@ -1,5 +1,6 @@
 import { createTestState, TEST_NOW } from '@test/factories'
-import { pressButton, renderPlantScreen } from '@test/plant-screen-driver'
+import { renderPlantScreen } from '@test/plant-screen-driver'
+import { pressButton } from '@test/press-button'
 import { renderApp } from '@test/render-app'
 import { screen, within } from '@testing-library/react-native'
 import { PAUSED_INDEFINITELY } from '@/domain/pause'

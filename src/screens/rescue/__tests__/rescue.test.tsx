@@ -1,6 +1,5 @@
 import { createTestPlant, createTestState } from '@test/factories'
-import { pressButton } from '@test/plant-screen-driver'
-import { pressTwice } from '@test/press-twice'
+import { pressButton, pressTwice } from '@test/press-button'
 import { renderApp } from '@test/render-app'
 import { screen } from '@testing-library/react-native'
 import { getRescueOffer } from '@/domain/rescue'

@@ -1,4 +1,5 @@
 import { createTestPlant, createTestState, type TestStateOverrides } from '@test/factories'
+import { pressButtons } from '@test/press-button'
 import { type RenderedApp, renderApp } from '@test/render-app'
 import { screen } from '@testing-library/react-native'
 import { HOUR_MS } from '@/domain/calendar'
@@ -15,10 +16,6 @@ function renderRoom({ room, ...overrides }: TestStateOverrides = {}): Promise<Re
     ...overrides,
   })
   return renderApp({ state, url: '/room' })
-}
-
-async function pressButtons(app: RenderedApp, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await app.user.press(await screen.findByRole('button', { name }))
 }
 
 async function expectButton(name: string | RegExp): Promise<void> {
@@ -61,7 +58,7 @@ describe('moving plants', () => {
     await expectButton('Fern, Top shelf 2')
   })
 
-  test('putting a plant back in its own slot writes nothing', async () => {
+  test('moving a plant to its own slot writes nothing', async () => {
     const app = await renderRoom()
     app.services.database.writeStatements.length = 0
     await pressButtons(app, 'Fern, Middle shelf', /^Middle shelf, leave Fern here/)

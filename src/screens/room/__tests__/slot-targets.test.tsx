@@ -17,7 +17,7 @@ describe.each(WINDOW_SIDES)('with the window on the %s of a 320-point screen', (
     }
   })
 
-  test('a drop at the centre of a plant slot lands in that slot', () => {
+  test('a drop at the centre of a plant slot targets that slot', () => {
     const zones = PLANT_SLOT_IDS.map((target) => ({
       ...getSlotRect(target, windowSide, SMALL_VIEWPORT),
       target,

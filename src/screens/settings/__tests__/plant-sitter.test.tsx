@@ -1,4 +1,5 @@
 import { createTestPlant, createTestState, TEST_NOW } from '@test/factories'
+import { pressButtons } from '@test/press-button'
 import { type RenderedApp, renderApp } from '@test/render-app'
 import { screen } from '@testing-library/react-native'
 import { DAY_MS } from '@/domain/calendar'
@@ -7,18 +8,18 @@ import { PAUSED_INDEFINITELY } from '@/domain/pause'
 async function openSheet(pausedUntil: number | null = null): Promise<RenderedApp> {
   const state = createTestState({ plants: [createTestPlant()], pausedUntil })
   const app = await renderApp({ state, url: '/settings' })
-  await pressButtons(app, 'Plant sitter')
+  await pressSheetButtons(app, 'Plant sitter')
   return app
 }
 
-async function pressButtons(app: RenderedApp, ...names: string[]): Promise<void> {
-  for (const name of names) await app.user.press(await screen.findByRole('button', { name }))
+async function pressSheetButtons(app: RenderedApp, ...names: string[]): Promise<void> {
+  await pressButtons(app, ...names)
   await app.advanceTimers(500)
 }
 
 test('a preset and the stepper pause until noon of the chosen date', async () => {
   const app = await openSheet()
-  await pressButtons(app, '3 days', 'One day later', 'Call the sitter')
+  await pressSheetButtons(app, '3 days', 'One day later', 'Call the sitter')
   expect(screen.getByText('On until Apr 18')).toBeOnTheScreen()
   const [firstAlert] = app.services.notifier.getPendingAlerts()
   expect(firstAlert?.fireAt).toBe(new Date(2027, 3, 18, 12).getTime())
@@ -26,14 +27,14 @@ test('a preset and the stepper pause until noon of the chosen date', async () =>
 
 test('the earliest end date is tomorrow', async () => {
   const app = await openSheet()
-  await pressButtons(app, '3 days', 'One day earlier', 'One day earlier')
+  await pressSheetButtons(app, '3 days', 'One day earlier', 'One day earlier')
   expect(screen.getByRole('button', { name: 'One day earlier' })).toBeDisabled()
 })
 
-test('an indefinite pause survives a restart a month later, with no alerts', async () => {
+test('an indefinite pause persists across a restart a month later, with no alerts', async () => {
   const app = await openSheet()
   await app.user.press(screen.getByRole('radio', { name: 'Until I turn it off' }))
-  await pressButtons(app, 'Call the sitter')
+  await pressSheetButtons(app, 'Call the sitter')
   await app.restart({ url: '/settings', afterMs: 30 * DAY_MS })
   expect(screen.getByText('On until you turn it off')).toBeOnTheScreen()
   expect(app.services.notifier.getDeliveredAlerts()).toEqual([])
@@ -42,13 +43,13 @@ test('an indefinite pause survives a restart a month later, with no alerts', asy
 test('an active pause can be extended', async () => {
   const app = await openSheet(TEST_NOW + DAY_MS)
   expect(screen.getByText('The sitter is here')).toBeOnTheScreen()
-  await pressButtons(app, '2 weeks', 'Save the change')
+  await pressSheetButtons(app, '2 weeks', 'Save the change')
   expect(screen.getByText('On until Apr 28')).toBeOnTheScreen()
 })
 
 test('ending the pause restores the alerts', async () => {
   const app = await openSheet(PAUSED_INDEFINITELY)
-  await pressButtons(app, "I'm back")
-  expect(screen.getByText("Pause while you’re away")).toBeOnTheScreen()
+  await pressSheetButtons(app, 'I’m back')
+  expect(screen.getByText('Pause while you’re away')).toBeOnTheScreen()
   expect(app.services.notifier.getPendingAlerts()).not.toEqual([])
 })

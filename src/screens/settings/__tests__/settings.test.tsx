@@ -12,7 +12,7 @@ test('the language sheet names all thirteen languages, each in its own', async (
   expect(screen.getByRole('radio', { name: '日本語' })).not.toBeChecked()
 })
 
-test('a chosen language closes the sheet and survives a restart', async () => {
+test('a chosen language closes the sheet and persists across a restart', async () => {
   const { user, restart } = await renderApp({ url })
   await user.press(screen.getByRole('button', { name: 'Language' }))
   await user.press(await screen.findByRole('radio', { name: 'Deutsch' }))
@@ -21,7 +21,7 @@ test('a chosen language closes the sheet and survives a restart', async () => {
   expect(screen.getByTestId('language-row')).toHaveTextContent(/Deutsch/)
 })
 
-test('a chosen background applies at once and survives a restart', async () => {
+test('a chosen background applies at once and persists across a restart', async () => {
   const { user, restart } = await renderApp({ url })
   await user.press(screen.getByRole('button', { name: 'Background colour' }))
   await user.press(await screen.findByRole('radio', { name: 'Plum' }))
@@ -50,7 +50,7 @@ test('each hemisphere shows its present season, and choosing one saves it', asyn
   expect(screen.getByRole('button', { name: 'Hemisphere' })).toHaveTextContent(/Southern/)
 })
 
-test('the sound switch survives a restart', async () => {
+test('the sound switch persists across a restart', async () => {
   const { user, restart } = await renderApp({ url })
   await user.press(screen.getByRole('switch', { name: 'Sound', checked: true }))
   await restart({ url })

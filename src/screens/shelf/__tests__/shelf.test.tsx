@@ -86,7 +86,7 @@ describe('the status card', () => {
     expect(screen.queryByText(/may wilt/)).toBeNull()
   })
 
-  test('offers a fresh start when every plant has wilted', async () => {
+  test('offers a new adoption when every plant has wilted', async () => {
     const app = await renderShelf([createHealthyPlant('Ash', WILTED)])
 
     await app.user.press(screen.getByRole('button', { name: 'Adopt' }))

@@ -22,7 +22,7 @@ function expectBalance(coins: number): void {
   expect(screen.getByLabelText(`You have ${coins} coins`)).toBeOnTheScreen()
 }
 
-test('a granted pack adds its coins and says so', async () => {
+test('a granted pack adds its coins and reports them', async () => {
   const app = await openCoins()
   await buyHandful(app, 'succeed')
   expect(await screen.findByText('100 coins added. Thank you!')).toBeOnTheScreen()

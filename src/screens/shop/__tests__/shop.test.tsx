@@ -1,4 +1,5 @@
 import { createTestPlant, createTestState, type TestStateOverrides } from '@test/factories'
+import { pressModalButton } from '@test/press-button'
 import { type RenderedApp, renderApp } from '@test/render-app'
 import { act, screen, within } from '@testing-library/react-native'
 import { router } from 'expo-router'
@@ -8,12 +9,6 @@ const TRANSITION_MS = 1000
 
 function openShop(query: string, overrides: TestStateOverrides = {}): Promise<RenderedApp> {
   return renderApp({ state: createTestState({ coins: 200, ...overrides }), url: `/shop${query}` })
-}
-
-async function pressButton(app: RenderedApp, name: string | RegExp): Promise<void> {
-  await app.user.press(await screen.findByRole('button', { name }))
-  await app.advanceTimers(TRANSITION_MS / 2)
-  await app.advanceTimers(TRANSITION_MS / 2)
 }
 
 afterEach(() => jest.restoreAllMocks())
@@ -27,7 +22,7 @@ test('a tile reads its item, price and state', async () => {
   ]) {
     expect(screen.getByRole('button', { name })).toBeOnTheScreen()
   }
-  await pressButton(app, 'Rare plants')
+  await pressModalButton(app, 'Rare plants')
   const name = 'Fiddle-leaf fig. 120 coins. Locked: needs the grow lamp first.'
   expect(screen.getByRole('button', { name })).toBeOnTheScreen()
 })
@@ -38,8 +33,8 @@ test('a bought pot is fitted to the plant chosen in the preview', async () => {
   await app.user.press(await screen.findByRole('radio', { name: 'Ivy' }))
   expect(screen.getByLabelText('Preview: Ivy, with Teacup')).toBeOnTheScreen()
 
-  await pressButton(app, 'Buy for 50 coins')
-  await pressButton(app, 'Give it to Ivy')
+  await pressModalButton(app, 'Buy for 50 coins')
+  await pressModalButton(app, 'Give it to Ivy')
 
   expect(screen.getByLabelText('You have 150 coins')).toBeOnTheScreen()
   expect(app.services.database.query('select name, pot_id from plants order by name')).toEqual([
@@ -67,11 +62,11 @@ test('a failed write takes no coins, and Retry buys the item', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {})
   const app = await openShop('?item=teacup')
   app.services.database.failWrite(2)
-  await pressButton(app, 'Buy for 50 coins')
+  await pressModalButton(app, 'Buy for 50 coins')
   expect(app.services.database.query('select coins from wallet')).toEqual([{ coins: 200 }])
   expect(app.services.database.query('select * from owned_items')).toEqual([])
 
-  await pressButton(app, 'Retry')
+  await pressModalButton(app, 'Retry')
   expect(screen.getByText('You have 150 coins')).toBeOnTheScreen()
 })
 
@@ -82,14 +77,14 @@ test.each([
   ['teacup', 'Adopt a plant for it', '/adopt'],
 ])('after buying %s, “%s” leads to %s', async (itemId, label, pathname) => {
   const app = await openShop(`?item=${itemId}`, { ownedItemIds: ['grow-lamp'] })
-  await pressButton(app, /^Buy for/)
-  await pressButton(app, label)
+  await pressModalButton(app, /^Buy for/)
+  await pressModalButton(app, label)
   expect(app.getPathname()).toBe(pathname)
 })
 
-test('an owned wallpaper can be put up again', async () => {
+test('an owned wallpaper can be applied again', async () => {
   const app = await openShop('?item=brick', { ownedItemIds: ['brick'] })
-  await pressButton(app, 'Put it up')
+  await pressModalButton(app, 'Put it up')
   expect(app.services.database.query('select wallpaper_id from room')).toEqual([
     { wallpaper_id: 'brick' },
   ])
@@ -97,19 +92,19 @@ test('an owned wallpaper can be put up again', async () => {
 
 test('a locked species leads to the grow lamp', async () => {
   const app = await openShop('?item=fiddle-leaf-fig')
-  await pressButton(app, 'Get the grow lamp first')
+  await pressModalButton(app, 'Get the grow lamp first')
   expect(screen.getByRole('button', { name: 'Buy for 60 coins' })).toBeOnTheScreen()
 })
 
 test('a shortfall names the missing coins and leads to the ways to earn them', async () => {
   const app = await openShop('?item=teacup', { coins: 49 })
-  await pressButton(app, 'Buy for 50 coins')
+  await pressModalButton(app, 'Buy for 50 coins')
   expect(
     within(screen.getByTestId('dialog')).getByText(/^You need 1 more coin\./),
   ).toBeOnTheScreen()
 
-  await pressButton(app, 'Ways to get coins')
-  await pressButton(app, 'Daily quiz')
+  await pressModalButton(app, 'Ways to get coins')
+  await pressModalButton(app, 'Daily quiz')
   expect(app.getPathname()).toBe('/quiz')
 })
 
@@ -119,14 +114,14 @@ test('bringing a pet home to a toxic plant warns before the save', async () => {
     room: { plantSlots: { 'floor-2': 'plant-1' } },
   })
   const readRoom = (): unknown => app.services.database.query('select pet_id from room')
-  await pressButton(app, 'Buy for 100 coins')
-  await pressButton(app, 'Bring it home')
+  await pressModalButton(app, 'Buy for 100 coins')
+  await pressModalButton(app, 'Bring it home')
   expect(screen.getByText('Fern (Golden pothos)')).toBeOnTheScreen()
-  await pressButton(app, 'Keep my pet safe')
+  await pressModalButton(app, 'Keep my pet safe')
   expect(readRoom()).toEqual([{ pet_id: null }])
 
-  await pressButton(app, 'Bring it home')
-  await pressButton(app, 'Do it anyway')
+  await pressModalButton(app, 'Bring it home')
+  await pressModalButton(app, 'Do it anyway')
   await app.advanceTimers(TRANSITION_MS)
   expect(readRoom()).toEqual([{ pet_id: 'cat' }])
   expect(app.getPathname()).toBe('/room')
@@ -137,7 +132,7 @@ test('the same item link opens its sheet each time', async () => {
   for (let linkCount = 0; linkCount < 2; linkCount++) {
     await act(async () => router.navigate('/shop?item=grow-lamp'))
     expect(within(await screen.findByTestId('sheet')).getByText('Grow lamp')).toBeOnTheScreen()
-    await pressButton(app, 'Close')
+    await pressModalButton(app, 'Close')
     expect(screen.queryByTestId('sheet')).toBeNull()
     await act(async () => router.navigate('/settings'))
   }
@@ -158,10 +153,10 @@ test('a link from a pushed screen opens its item in the mounted Shop, each time'
   const app = await openShop('')
   for (let linkCount = 0; linkCount < 2; linkCount++) {
     await act(async () => router.push('/adopt'))
-    await pressButton(app, /^Moth orchid/)
-    await pressButton(app, 'See it in the Shop')
+    await pressModalButton(app, /^Moth orchid/)
+    await pressModalButton(app, 'See it in the Shop')
     expect(app.getPathname()).toBe('/shop')
     expect(within(await screen.findByTestId('sheet')).getByText('Moth orchid')).toBeOnTheScreen()
-    await pressButton(app, 'Close')
+    await pressModalButton(app, 'Close')
   }
 })

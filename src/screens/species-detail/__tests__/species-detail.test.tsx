@@ -60,7 +60,7 @@ test('an unknown species leads to the Shelf', async () => {
   expect(screen.getByRole('button', { name: 'Go to my shelf' })).toBeOnTheScreen()
 })
 
-test('the photo shows once it has loaded, and outlasts the timeout', async () => {
+test('the photo shows once it has loaded, and remains after the timeout', async () => {
   const app = await renderSpecies('monstera')
   expect(screen.queryByLabelText('Photo: Monstera')).toBeNull()
 
@@ -89,7 +89,7 @@ test.each<[string, Services['speciesPhotos']['get']]>([
     'a URL after the timeout',
     () => new Promise((resolve) => setTimeout(resolve, 5001, FAKE_PHOTO_URL)),
   ],
-])('%s from the photo service leaves the bundled data alone', async (_, get) => {
+])('%s from the photo service leaves the bundled data unchanged', async (_, get) => {
   const app = await renderSpecies('monstera', { speciesPhotos: { get } })
 
   await app.advanceTimers(6000)

@@ -99,7 +99,7 @@ test('an alert has the plant’s name and voice, and opens that plant', async ()
   const { findAlert } = await startScheduler()
   expect(findAlert('thirst')).toMatchObject({
     title: 'Fern',
-    body: "I'm thirsty! Pop by with some water?",
+    body: 'I’m thirsty! Pop by with some water?',
     targetPlantId: 'plant-1',
   })
 })
@@ -239,7 +239,7 @@ test('a pause cancels every alert, and its end restores them', async () => {
   expect(notifier.getPendingAlerts()).toEqual(alerts)
 })
 
-test('a restart removes alerts that the game does not know', async () => {
+test('a restart removes alerts that are not in the plan', async () => {
   const { notifier, restart } = await startScheduler()
   const alerts = notifier.getPendingAlerts()
   const content = { title: 'Ivy', body: '', targetPlantId: null }

@@ -1,5 +1,6 @@
 import { editSample, encodeText, SAMPLE_BYTES } from '@test/backup-samples'
 import { createTestPlant, createTestState, TEST_NOW } from '@test/factories'
+import { pressModalButton } from '@test/press-button'
 import { type RenderedApp, renderApp } from '@test/render-app'
 import { screen } from '@testing-library/react-native'
 import { MAX_BACKUP_BYTES } from '@/domain/backup/backup-schema'
@@ -9,14 +10,9 @@ const state = createTestState({ plants: [createTestPlant()], coins: 7 })
 const BACKUP_BYTES = editSample('celebrations', [])
 const TRANSITION_MS = 1000
 
-async function pressButton(app: RenderedApp, name: string): Promise<void> {
-  await app.user.press(await screen.findByRole('button', { name }))
-  await app.advanceTimers(TRANSITION_MS)
-}
-
 async function pickFile(app: RenderedApp, bytes: Uint8Array | null): Promise<void> {
   app.services.backupFiles.pickedBytes = bytes
-  await pressButton(app, 'Restore a backup')
+  await pressModalButton(app, 'Restore a backup')
 }
 
 function readCoins({ services }: RenderedApp) {
@@ -25,7 +21,7 @@ function readCoins({ services }: RenderedApp) {
 
 test('saving shares one file with a dated name', async () => {
   const app = await renderApp({ url, state })
-  await pressButton(app, 'Save a backup')
+  await pressModalButton(app, 'Save a backup')
   const names = app.services.backupFiles.sharedFiles.map(({ name }) => name)
   expect(names).toEqual(['potling-backup-2027-04-14.json'])
 })
@@ -34,8 +30,8 @@ test('saving shows progress and ignores a second tap until the share sheet close
   const app = await renderApp({ url, state })
   const shareFile = jest.spyOn(app.services.backupFiles, 'shareFile')
   shareFile.mockReturnValue(new Promise(() => {}))
-  await pressButton(app, 'Save a backup')
-  await pressButton(app, 'Save a backup')
+  await pressModalButton(app, 'Save a backup')
+  await pressModalButton(app, 'Save a backup')
   expect(screen.getByText('Packing up your garden…')).toBeOnTheScreen()
   expect(shareFile).toHaveBeenCalledTimes(1)
 })
@@ -44,10 +40,10 @@ test('a failed save can be retried', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {})
   const app = await renderApp({ url, state })
   app.services.backupFiles.isFailing = true
-  await pressButton(app, 'Save a backup')
+  await pressModalButton(app, 'Save a backup')
   expect(screen.getByText('We couldn’t save the backup')).toBeOnTheScreen()
   app.services.backupFiles.isFailing = false
-  await pressButton(app, 'Retry')
+  await pressModalButton(app, 'Retry')
   await app.advanceTimers(TRANSITION_MS)
   expect(app.services.backupFiles.sharedFiles).toHaveLength(1)
 })
@@ -58,7 +54,7 @@ test('the preview shows the file beside the device, and closing it changes nothi
   expect(screen.getByText(/^Saved on .*April.*2027/)).toBeOnTheScreen()
   expect(screen.getByTestId('backup-summary')).toHaveTextContent(/4 plants.*240 coins.*4 items/)
   expect(screen.getByTestId('device-summary')).toHaveTextContent(/1 plant.*7 coins.*0 items/)
-  await pressButton(app, 'Close')
+  await pressModalButton(app, 'Close')
   expect(app.services.database.writeStatements).toEqual([])
 })
 
@@ -80,7 +76,7 @@ test('a fresh install restores a backup right after first run', async () => {
   await app.user.press(screen.getByTestId('first-run-finish'))
   await app.user.press(await screen.findByTestId('tab-settings'))
   await pickFile(app, BACKUP_BYTES)
-  await pressButton(app, 'Replace my garden')
+  await pressModalButton(app, 'Replace my garden')
   expect(await screen.findByText('Your garden is restored.')).toBeOnTheScreen()
 
   await app.restart({ url: '/' })
@@ -92,10 +88,10 @@ test('a failed write changes nothing, and Retry restores the backup', async () =
   const app = await renderApp({ url, state })
   await pickFile(app, BACKUP_BYTES)
   app.services.database.failWrite(10)
-  await pressButton(app, 'Replace my garden')
+  await pressModalButton(app, 'Replace my garden')
   expect(screen.getByText(/^Your garden is just as it was/)).toBeOnTheScreen()
   expect(readCoins(app)).toBe(7)
-  await pressButton(app, 'Retry')
+  await pressModalButton(app, 'Retry')
   expect(readCoins(app)).toBe(240)
 })
 
@@ -128,6 +124,6 @@ test('an unreadable file leads back to the picker', async () => {
   await pickFile(app, BACKUP_BYTES)
   expect(screen.getByText('We couldn’t open that file')).toBeOnTheScreen()
   app.services.backupFiles.isFailing = false
-  await pressButton(app, 'Choose another file')
+  await pressModalButton(app, 'Choose another file')
   expect(await screen.findByText('Restore this backup?')).toBeOnTheScreen()
 })
