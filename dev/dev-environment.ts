@@ -11,7 +11,7 @@ const CLOCK_OFFSET_KEY = 'dev.clockOffsetMs'
 const BILLING_MODE_KEY = 'dev.billing.mode'
 const BILLING_DELAY_MS = 600
 
-/** The services of the development build and their controls. Both settings survive a reload. */
+/** The services of the development build and their controls. Both settings persist across reloads. */
 export interface DevEnvironment {
   services: Services
   /** Moves the clock by `durationMs` and reports a return to the foreground. */

@@ -7,7 +7,7 @@ import type { LaunchOptions } from './launch-options'
 import { registerDevApp } from './register-dev-app'
 
 declare global {
-  /** Lets Playwright control the preview. */
+  /** Exposes the preview controls to Playwright. */
   var devEnvironment: DevEnvironment
 }
 

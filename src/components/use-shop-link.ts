@@ -12,7 +12,7 @@ interface ShopLink {
 }
 
 /**
- * Lets a modal lead to the Shop, at `target` if given. `openShop` calls `onClose`, and
+ * Navigates from a modal to the Shop, at `target` if given. `openShop` calls `onClose`, and
  * navigation follows the exit.
  */
 export function useShopLink(onClose: () => void, target?: ShopTarget): ShopLink {

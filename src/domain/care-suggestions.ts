@@ -41,29 +41,31 @@ export function getCareSuggestions(plant: Plant, environment: Environment): Care
 /** Every suggestion except a move, which is the only one that depends on the room. */
 export function getHandsOnSuggestions(plant: Plant): CareSuggestion[] {
   const suggestions: CareSuggestion[] = []
-  const suggest = (care: Care, repeatCount = 1): void => {
+  const addSuggestion = (care: Care, repeatCount = 1): void => {
     suggestions.push({ care, repeatCount })
   }
   const bands = getComfortBands(plant.speciesId)
   const { humidityNeed } = getSpecies(plant.speciesId)
 
   const isRotSpreading = plant.rootRot && !isBelow(plant.moisture, ROOT_ROT_CURE_MOISTURE)
-  const needsRepot = isRotSpreading || isOverwatered(plant) || isOverfed(plant)
-  if (needsRepot) suggest({ type: 'repot' })
+  // Fresh soil restores moisture without restarting the cure, as water would.
+  const isParchedByCure = plant.rootRot && isBelow(plant.moisture, bands.moisture.min)
+  const needsRepot = isRotSpreading || isParchedByCure || isOverwatered(plant) || isOverfed(plant)
+  if (needsRepot) addSuggestion({ type: 'repot' })
 
   const moisture = needsRepot ? REPOT_MOISTURE : plant.moisture
-  const fitsWater = (count: number): boolean =>
+  const isWaterInBand = (count: number): boolean =>
     !isAbove(moisture + count * WATER_AMOUNT, bands.moisture.max)
-  if (!plant.rootRot && fitsWater(1)) suggest({ type: 'water' }, fitsWater(2) ? 2 : 1)
+  if (!plant.rootRot && isWaterInBand(1)) addSuggestion({ type: 'water' }, isWaterInBand(2) ? 2 : 1)
 
   if (isBelow(plant.humidity, humidityNeed)) {
     const shortfall = humidityNeed + MIST_MARGIN - plant.humidity
-    suggest({ type: 'mist' }, Math.ceil(shortfall / MIST_AMOUNT))
+    addSuggestion({ type: 'mist' }, Math.ceil(shortfall / MIST_AMOUNT))
   }
-  if (!isAbove(plant.nutrients + FEED_AMOUNT, bands.nutrients.max)) suggest({ type: 'feed' })
-  if (isAbove(plant.dust, WIPE_DUST)) suggest({ type: 'wipe' })
+  if (!isAbove(plant.nutrients + FEED_AMOUNT, bands.nutrients.max)) addSuggestion({ type: 'feed' })
+  if (isAbove(plant.dust, WIPE_DUST)) addSuggestion({ type: 'wipe' })
   for (const { pest, severity } of plant.infestations) {
-    suggest({ type: 'treat', pest }, Math.ceil(severity / TREATMENT_STRENGTH))
+    addSuggestion({ type: 'treat', pest }, Math.ceil(severity / TREATMENT_STRENGTH))
   }
   return suggestions
 }

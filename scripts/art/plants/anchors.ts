@@ -6,7 +6,7 @@ const ANCHOR_COUNT = 6
 /** Keeps an overlay that is centred on an anchor inside the frame. */
 const FRAME_MARGIN = 8
 
-/** Returns well-separated points inside solid foliage, for pests and dust to sit on. */
+/** Returns well-separated points inside solid foliage, as anchors for pests and dust. */
 export function findAnchors(foliage: PixelCanvas): Point[] {
   const candidates: Point[] = []
   foliage.forEachPixel((x, y) => {

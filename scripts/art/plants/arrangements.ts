@@ -48,7 +48,7 @@ export function drawStalkedLeaves(
   const leaves = placedLeaves.map(([x, y, angle, length, shade]) => {
     const side = angle < 0 ? -1 : 1
     const [baseX, baseY] = getDroopedPoint([x, y], droop)
-    // A hanging blade needs room below its base, so low ones move outwards, past the rim.
+    // A hanging blade needs space below its base, so low ones move outwards, past the rim.
     const spread = side * droop * (y > 30 ? 5 : 2)
     const lift = Math.abs(angle) < 70 ? droop * length * 0.2 : 0
     const leaf: Leaf = {

@@ -58,7 +58,7 @@ interface Expression {
   isUnwell?: boolean
 }
 
-/** A mood overrides only the features that it names, so the personality shows through. */
+/** A mood overrides only the features that it names, so the others come from the personality. */
 const EXPRESSIONS: Record<Mood | 'asleep', Expression> = {
   content: {},
   thriving: { mouth: 'laugh', mark: 'sparkle' },

@@ -37,7 +37,7 @@ export function getShade(ramp: Ramp, tone: number): Color {
   return mixColors(getTone(ramp, lower), getTone(ramp, lower + 1), halfSteps - lower)
 }
 
-/** Lowers a point around the soil's centre, as a limp stalk does. */
+/** Lowers a point around the soil's centre, to draw a drooping stalk. */
 export function getDroopedPoint([x, y]: Point, droop: number): Point {
   const angle = (Math.atan2(x - CENTER_X, SOIL_Y - y) * 180) / Math.PI
   const sag = Math.sign(angle) * Math.min(24, Math.max(0, 95 - Math.abs(angle))) * droop

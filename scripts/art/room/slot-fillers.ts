@@ -79,7 +79,7 @@ function createSparePots(): PixelCanvas {
   return canvas
 }
 
-/** Objects that stand in a slot until a plant takes it, so that a new room is not bare. */
+/** Objects drawn in a slot that has no plant, so that a new room does not look empty. */
 export const SLOT_FILLER_FACTORIES = {
   'shelf-2': createBookRow,
   'shelf-3': createPictureAndJar,

@@ -43,7 +43,7 @@ interface ChipRowProps {
   children: ReactNode
 }
 
-/** Scrolls sideways through the 20-point gutters of its parent. */
+/** Scrolls horizontally through the 20-point gutters of its parent. */
 export function ChipRow({ ref, children }: ChipRowProps): ReactElement {
   return (
     <ScrollView

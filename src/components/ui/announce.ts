@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native'
 
-/** Has a screen reader, when one is running, speak `message`. */
+/** Announces `message` through the screen reader, if one is running. */
 export function announceMessage(message: string): void {
   AccessibilityInfo.announceForAccessibility(message)
 }

@@ -9,7 +9,7 @@ import {
 } from 'react'
 import { View } from 'react-native'
 
-/** The time that iOS gets to dismiss one modal before anything else is presented. */
+/** The delay between the dismissal of one modal and the next presentation, which iOS requires. */
 export const MODAL_HANDOFF_MS = 50
 
 /** iOS presents one modal at a time from each window or modal, so siblings wait in a queue. */

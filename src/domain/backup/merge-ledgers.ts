@@ -28,7 +28,7 @@ export function mergeLedgers(backup: Backup, device: GameState): Ledgers {
   }
 }
 
-/** The device's row wins, unless only the backup has granted that purchase. */
+/** The device's row takes precedence, unless only the backup has granted that purchase. */
 function mergePurchases(
   backupRows: readonly Purchase[],
   deviceRows: readonly Purchase[],

@@ -9,7 +9,7 @@ export type CareEffectType = CareType | 'cutting' | 'talk'
 /** One playback. Each new object restarts the animation. */
 export interface CareEffect {
   type: CareEffectType
-  /** The pest that flees from a `treat`. */
+  /** The pest that a `treat` effect animates. */
   pest?: Pest
 }
 

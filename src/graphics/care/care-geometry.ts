@@ -3,7 +3,7 @@ import { getPixelScale } from '../pixel-scale'
 import { POT_BASE_Y } from '../plant/geometry'
 
 const ROWS_BELOW_POT = 10
-/** The art pixels that always show: the plant, the room for a tool beside it, and its surface. */
+/** The art pixels that always show: the plant, the space for a tool beside it, and its surface. */
 const SUBJECT_SIZE = { width: 104, height: POT_BASE_Y + ROWS_BELOW_POT }
 /** The highest row of the plant's frame that foliage typically reaches. */
 const FOLIAGE_TOP_BY_STAGE: Record<Stage, number> = { 0: 16, 1: 10, 2: 4, 3: 0 }
@@ -34,7 +34,7 @@ export function getSpeechBottom(
   { scale, baselineY }: CareViewport,
   { stage, placement }: Pick<Plant, 'stage' | 'placement'>,
 ): number {
-  // Only a seedling leaves room for the bubble under the lamp.
+  // Only a seedling leaves space for the bubble under the lamp.
   if (placement === 'lamp' && stage > 0) return 0
   return (baselineY - POT_BASE_Y + FOLIAGE_TOP_BY_STAGE[stage]) * scale
 }

@@ -16,7 +16,7 @@ interface PlantSpriteProps {
   accessibilityLabel?: string
 }
 
-/** A still plant made of plain images, cheap enough for list rows. */
+/** A static plant composed of images, with no Skia canvas, for use in list rows. */
 export function PlantSprite({
   appearance,
   size,

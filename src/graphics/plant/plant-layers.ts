@@ -24,7 +24,7 @@ export interface PlantLayers {
   overlays: Overlay[]
 }
 
-/** The film that is laid over dusty foliage. */
+/** The overlay for dusty foliage. */
 export const DUST_FILM = { color: '#cfc6b8', opacity: 0.25 }
 
 const DARK_POT_IDS: readonly PotId[] = ['night-sky']

@@ -40,7 +40,7 @@ export function getViewportRect(rect: Rect, { scale, marginX }: RoomViewport): R
   }
 }
 
-/** Returns `rect` as it lies in a room whose window is on `windowSide`. */
+/** Returns `rect` as positioned in a room whose window is on `windowSide`. */
 export function mirrorRect(rect: Rect, windowSide: WindowSide): Rect {
   return windowSide === 'left' ? rect : { ...rect, x: ROOM_WIDTH - rect.x - rect.width }
 }

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native'
 export function useIsKeyboardVisible(): boolean {
   const [isVisible, setIsVisible] = useState(false)
   useEffect(() => {
-    // Android emits only the `Did` events. On iOS the `Will` events keep step with the animation.
+    // Android emits only the `Did` events. On iOS the `Will` events are synchronous with the animation.
     const subscriptions = [
       Keyboard.addListener('keyboardWillShow', () => setIsVisible(true)),
       Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),

@@ -6,7 +6,7 @@ import type { CareType, Pest, Plant } from '@/domain/plant'
 export type CareHint =
   { type: 'suggested'; repeatCount: number } | { type: 'overshoot' | 'neutral' }
 
-/** A button's care. The Move button stands for every placement. */
+/** A button's care. The Move button represents every placement. */
 export type HintedCare = Care | { type: CareType; pest?: Pest }
 
 /**

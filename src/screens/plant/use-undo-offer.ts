@@ -15,20 +15,20 @@ interface UndoOffer {
 export function useUndoOffer(onUndone: () => void): UndoOffer {
   const { t } = useTranslation(['plant', 'common'])
   const dispatch = useDispatch()
-  // The toast's own timer pauses in the background, where the plant goes on changing.
-  const expiryTimeout = useRef<ReturnType<typeof setTimeout> | null>(null)
+  // The toast's own timer pauses in the background, while the simulation continues.
+  const offer = useRef<{ undo: CareUndo; expiryTimeout: ReturnType<typeof setTimeout> }>(null)
 
   const withdrawUndo = useCallback((): void => {
-    if (expiryTimeout.current === null) return
-    clearTimeout(expiryTimeout.current)
-    expiryTimeout.current = null
+    if (offer.current === null) return
+    clearTimeout(offer.current.expiryTimeout)
+    offer.current = null
     dismissToast()
   }, [])
   useFocusEffect(useCallback(() => withdrawUndo, [withdrawUndo]))
 
   function applyUndo(undo: CareUndo): void {
     // A dismissed toast stays tappable during its exit animation.
-    if (expiryTimeout.current === null) return
+    if (offer.current?.undo !== undo) return
     withdrawUndo()
     dispatch(undoCare, undo, () => {
       announceMessage(t('results.undone'))
@@ -36,9 +36,15 @@ export function useUndoOffer(onUndone: () => void): UndoOffer {
     })
   }
 
-  function offerUndo(undo: CareUndo): void {
+  /** Repeated overshoots of one kind are undone together. */
+  function offerUndo(latestUndo: CareUndo): void {
+    const pendingUndo = offer.current?.undo
+    const undo =
+      pendingUndo?.careType === latestUndo.careType
+        ? { ...pendingUndo, careTimes: [...latestUndo.careTimes, ...pendingUndo.careTimes] }
+        : latestUndo
     withdrawUndo()
-    expiryTimeout.current = setTimeout(withdrawUndo, UNDO_WINDOW_MS)
+    offer.current = { undo, expiryTimeout: setTimeout(withdrawUndo, UNDO_WINDOW_MS) }
     showToast(t(`overshoot.${undo.careType}`), {
       icon: 'warning',
       action: { label: t('common:buttons.undo'), onPress: () => applyUndo(undo) },

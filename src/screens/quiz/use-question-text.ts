@@ -5,7 +5,7 @@ import type { QuizQuestion } from '@/content/quiz'
 type QuestionTextKey =
   QuizQuestion['questionKey' | 'explanationKey'] | QuizQuestion['optionKeys'][number]
 
-/** Returns a translator for the keys of quiz.json, whose ids the compiler knows only as strings. */
+/** Returns a translator for the keys of quiz.json, whose ids are typed only as `string`. */
 export function useQuestionText(): (key: QuestionTextKey) => string {
   const { t } = useTranslation('questions')
   return (key) => t(key as ParseKeys<'questions'>)

@@ -9,7 +9,7 @@ import {
 } from '@/content/room-slots'
 import type { Room } from '@/domain/game-state'
 
-/** Something that the player can move. */
+/** A movable plant or decor item. */
 export type RoomItem = { kind: 'plant'; id: string } | { kind: 'decor'; id: DecorId }
 export type SlotId = PlantSlotId | DecorSlotId
 

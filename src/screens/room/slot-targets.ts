@@ -45,7 +45,7 @@ export function getSlotRect(slotId: SlotId, windowSide: WindowSide, viewport: Ro
   return expandToTargetSize(getViewportRect(insetFrame, viewport))
 }
 
-/** The target of the zone nearest to `point` within `DROP_TOLERANCE`. The first zone wins a tie. */
+/** The target of the zone nearest to `point` within `DROP_TOLERANCE`. A tie returns the first. */
 export function findDropTarget(
   zones: readonly DropZone[],
   point: Point,

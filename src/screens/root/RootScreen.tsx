@@ -42,7 +42,7 @@ export function RootScreen(): ReactElement | null {
           <FailureScreen
             failure="open"
             isRetrying={opened.status === 'retrying'}
-            onRetry={opened.retry}
+            onRetry={opened.retryOpen}
           />
         </AppearanceProvider>
       )}

@@ -6,7 +6,7 @@ import { openGameStore } from '@/store/open-game-store'
 type OpenState =
   { status: 'opening' | 'retrying' | 'failed' } | { status: 'open'; store: GameStore }
 
-export function useOpenedStore(): OpenState & { retry(): void } {
+export function useOpenedStore(): OpenState & { retryOpen(): void } {
   const services = useServices()
   const [openState, setOpenState] = useState<OpenState>({ status: 'opening' })
 
@@ -21,9 +21,9 @@ export function useOpenedStore(): OpenState & { retry(): void } {
   }, [services])
   useEffect(openStore, [openStore])
 
-  function retry(): void {
+  function retryOpen(): void {
     setOpenState({ status: 'retrying' })
     openStore()
   }
-  return { ...openState, retry }
+  return { ...openState, retryOpen }
 }

@@ -31,7 +31,7 @@ const PLANTS: readonly PlantAppearance[] = [
   },
 ]
 
-/** Grown plants straight on the background, to judge a colour by. */
+/** Grown plants drawn directly on the background, as a preview of its colour. */
 export function ShelfPreview(): ReactElement {
   const size = useWindowDimensions().width < WIDE_WINDOW_WIDTH ? 96 : 128
   return (

@@ -16,7 +16,7 @@ interface GrowthProgressProps {
   isPaused: boolean
 }
 
-/** The stage and the way to the next one or, for a grown plant that can bloom, to its flowers. */
+/** The stage and the progress to the next one or, for a grown plant that can bloom, to blooming. */
 export function GrowthProgress({
   plant,
   nextStageInMs,
@@ -27,7 +27,7 @@ export function GrowthProgress({
   const isGrown = plant.stage === LAST_STAGE
   const isBloomShown = isGrown && getSpecies(plant.speciesId).canBloom
 
-  function getStatus(): string {
+  function getStatusText(): string {
     if (isGrown && !isBloomShown) return t('growth.complete')
     if (plant.blooming) return t('growth.blooming')
     if (isPaused) return t('growth.paused')
@@ -51,7 +51,7 @@ export function GrowthProgress({
           {t(`common:stages.${plant.stage}`)}
         </Text>
         <Text variant="label" color="muted">
-          {getStatus()}
+          {getStatusText()}
         </Text>
       </View>
       {isBloomShown ? (

@@ -13,7 +13,7 @@ interface StatusNoticeProps {
   isPaused: boolean
 }
 
-/** Says that the game is paused, or that the plant will soon die without care. */
+/** Reports that the game is paused, or that the plant will soon die without care. */
 export function StatusNotice({ plant, now, isPaused }: StatusNoticeProps): ReactElement | null {
   const { t } = useTranslation('plant')
   const { formatTimeUntil } = useFormatters()

@@ -6,7 +6,7 @@ import type { RoomItem } from '../room-item'
 import { ItemPicture } from './ItemPicture'
 
 const SIZE = 96
-/** The picture sits mostly above the pointer, where the finger does not hide it. */
+/** The picture is drawn mostly above the pointer, where the finger does not hide it. */
 const POINTER_OFFSET_Y = SIZE * 0.8
 
 interface DragPreviewProps {

@@ -13,7 +13,7 @@ interface DropHighlightProps {
   borderRadius: number
 }
 
-/** Tints its parent while a drop would land on `target`. */
+/** Tints its parent while `target` is the current drop target. */
 export function DropHighlight({
   target,
   dragValues,

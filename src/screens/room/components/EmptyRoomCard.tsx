@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text'
 import { hasActivePlant } from '@/domain/adoption'
 import { useGame } from '@/store/game-context'
 
-/** Lies over the scene's floor while no plant is alive or on display. */
+/** Overlays the scene's floor while no plant is alive or on display. */
 export function EmptyRoomCard(): ReactNode {
   const { t } = useTranslation('room')
   const isEmpty = useGame(
@@ -29,7 +29,7 @@ export function EmptyRoomCard(): ReactNode {
           icon="add"
           size="small"
           className="mt-2"
-          onPress={() => router.push('/adopt')}
+          onPress={() => router.navigate('/adopt')}
         />
       </Card>
     </View>

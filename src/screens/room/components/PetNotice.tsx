@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text'
 import { getToxicPlantsInReach } from '@/domain/pet-reach'
 import { useGame } from '@/store/game-context'
 
-/** Names a toxic plant in the pet's reach, and says so when the pet has already nibbled one. */
+/** Names a toxic plant in the pet's reach, and reports whether the pet has already nibbled one. */
 export function PetNotice({ onSelectPlant }: { onSelectPlant(plantId: string): void }): ReactNode {
   const { t } = useTranslation('room')
   const { petId, isPetSad } = useGame((game) => game.room)

@@ -18,7 +18,7 @@ interface SlotButtonProps {
   selection: Selection
 }
 
-/** Picks up its occupant or, while an item is selected, puts that item down. */
+/** Selects its occupant or, while an item is selected, moves that item to the slot. */
 export function SlotButton({ slotId, rect, occupant, fit, selection }: SlotButtonProps): ReactNode {
   const { t } = useTranslation('room')
   const name = useItemName(occupant)

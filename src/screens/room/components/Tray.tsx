@@ -10,7 +10,7 @@ import { TrayItem } from './TrayItem'
 
 const LIST_PADDING = { paddingLeft: 20, paddingRight: 12 }
 
-/** The plants and decor that have no slot. While there are none, it explains how to move things. */
+/** The plants and decor that have no slot. While there are none, it shows a usage hint. */
 export function Tray({ selection }: { selection: Selection }): ReactNode {
   const { t } = useTranslation('room')
   const items = useTrayItems()

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button'
 import { TABS } from '../tabs'
 import { FailureScreen } from './FailureScreen'
 
-/** Replaces only the route that threw. A tab keeps the tab bar as its way out. */
+/** Replaces only the route that threw. A tab keeps the tab bar for navigation. */
 export function RouteErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation()
   const { name } = useRoute()

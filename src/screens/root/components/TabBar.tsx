@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text'
 import { useTheme } from '@/theme/theme-context'
 import { TABS } from '../tabs'
 
-/** Each tab starts at the width of its label, so one long label borrows from the others. */
+/** Each tab starts at the width of its label, so a long label takes width from the others. */
 export function TabBar({ state, emitter, navigateToTab }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation()
   const { shadows } = useTheme()

@@ -13,7 +13,7 @@ import { CaredForCard } from './CaredForCard'
 import { RiskWarning } from './RiskWarning'
 import { SitterCard } from './SitterCard'
 
-/** The card above the grid. It shows the one thing to do next. */
+/** The card above the grid. It shows the highest-priority action. */
 export function StatusCard({ summary }: { summary: ShelfSummary }): ReactElement {
   const { t } = useTranslation('shelf')
   const isSitterActive = useGame(isPaused)

@@ -15,7 +15,7 @@ import { useDispatch, useGame } from '@/store/game-context'
 import { useFeedback } from '@/store/use-feedback'
 import { useItemText } from '../use-item-text'
 
-/** The confirmation also absorbs the second tap of a double tap, which would press `children`. */
+/** The confirmation also intercepts the second tap of a double tap, which would press `children`. */
 const CONFIRMATION_MS = 800
 
 interface BuyButtonProps {

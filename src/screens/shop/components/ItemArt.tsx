@@ -31,7 +31,7 @@ function ItemSprite({ item }: { item: Item }): ReactElement {
   }
 }
 
-/** The picture on a tile. An item that stands does so on a plank. */
+/** The picture on a tile. A free-standing item is drawn on a plank. */
 export function ItemArt({ item }: { item: Item }): ReactElement {
   const { colors } = useTheme()
   const { accent } = CATEGORY_STYLES[CATEGORY_BY_KIND[item.kind]]

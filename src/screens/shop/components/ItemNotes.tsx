@@ -10,7 +10,7 @@ import { getItemStatus } from '@/domain/shop'
 import { useGame } from '@/store/game-context'
 import { findDecorSlot } from '../room-preview'
 
-/** What the player should know before paying for `item`. */
+/** The notes shown before the purchase of `item`. */
 export function ItemNotes({ item }: { item: Item }): ReactNode {
   const { t } = useTranslation(['shop', 'species'])
   const status = useGame((game) => getItemStatus(game, item.id))

@@ -11,7 +11,7 @@ import { RoomPreview } from './RoomPreview'
 
 interface ItemPreviewProps {
   item: Item
-  /** The plant that tries on a pot. Without it, a sample seedling does. */
+  /** The plant on which a pot is previewed. Defaults to a sample seedling. */
   plant: Plant | undefined
 }
 

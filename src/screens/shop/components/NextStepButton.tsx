@@ -21,7 +21,7 @@ interface NextStepButtonProps {
   onExit(href?: Href): void
 }
 
-/** Puts an owned item to use, or leads to where it is in use. */
+/** Applies an owned item, or navigates to the screen that shows it. */
 export function NextStepButton({ item, plant, onExit }: NextStepButtonProps): ReactElement {
   const { t } = useTranslation('shop')
   const dispatch = useDispatch()

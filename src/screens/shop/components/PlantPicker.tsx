@@ -15,7 +15,7 @@ interface PlantPickerProps {
   onSelect(plantId: string): void
 }
 
-/** Chooses the active plant that tries on a pot. With fewer than two there is nothing to choose. */
+/** Selects the active plant for a pot preview. It renders nothing with fewer than two plants. */
 export function PlantPicker({ selectedPlantId, onSelect }: PlantPickerProps): ReactNode {
   const { t } = useTranslation('shop')
   const plants = useGame((game) => game.plants)
