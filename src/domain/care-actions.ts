@@ -34,13 +34,25 @@ export function careForPlant(
   })
 }
 
-/** Applies the suggested care to every plant that has any. */
-export function careForAllPlants(state: GameState): ActionResult {
+function planSuggestedCare(state: GameState): CarePlan[] {
   const environment = createEnvironment(state)
-  const plans = [...state.plants.values()]
+  return [...state.plants.values()]
     .map((plant) => ({ plant, steps: getCareSuggestions(plant, environment) }))
     .filter(({ steps }) => steps.length > 0)
-  return plans.length > 0 ? applyCarePlans(state, plans) : refuseAction('alreadyDone')
+}
+
+/** Applies the suggested care to every plant that has any. */
+export function careForAllPlants(state: GameState): ActionResult {
+  const plans = planSuggestedCare(state)
+  if (plans.length === 0) return refuseAction('alreadyDone')
+
+  // Switching the lamp on changes the light, and so the needs, of the plants already under it.
+  const isLampNeeded = plans.some(({ steps }) =>
+    steps.some(({ care }) => care.type === 'move' && care.placement === 'lamp'),
+  )
+  if (!isLampNeeded || state.room.lampOn) return applyCarePlans(state, plans)
+  const litState = setRoom(state, { ...state.room, lampOn: true })
+  return applyCarePlans(litState, planSuggestedCare(litState))
 }
 
 function applyCarePlans(state: GameState, plans: readonly CarePlan[]): ActionResult {
@@ -76,18 +88,18 @@ export interface CareUndo {
   /** The plant as it was before the care. */
   previousPlant: Plant
   careType: Extract<CareType, 'water' | 'mist' | 'feed'>
-  /** The game time of the care. */
-  caredAt: number
+  /** The game time of each application of the care, latest first. */
+  careTimes: readonly number[]
 }
 
 /** Reverts the meter that an overshooting care raised, and any health that it cost. */
 export function undoCare(
   state: GameState,
-  { previousPlant, careType, caredAt }: CareUndo,
+  { previousPlant, careType, careTimes }: CareUndo,
 ): ActionResult {
   const currentPlant = state.plants.get(previousPlant.id)
   if (!currentPlant) return refuseAction('plantNotFound')
-  const diedOfCare = careType === 'feed' && currentPlant.endedAt === caredAt
+  const diedOfCare = careType === 'feed' && currentPlant.endedAt === careTimes[0]
   if (currentPlant.status !== 'active' && !diedOfCare) return refuseAction('plantNotActive')
 
   const { moisture, humidity, nutrients, health, damage, blooming } = previousPlant
@@ -97,7 +109,6 @@ export function undoCare(
     feed: { nutrients, health, damage, blooming, status: 'active', endedAt: null },
   }
   const plant = { ...currentPlant, ...restoredFields[careType] }
-  return acceptAction(setPlants(state, [plant]), [
-    { type: 'careUndone', at: caredAt, plant, careType },
-  ])
+  const events = careTimes.map((at): GameEvent => ({ type: 'careUndone', at, plant, careType }))
+  return acceptAction(setPlants(state, [plant]), events)
 }

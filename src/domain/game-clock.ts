@@ -1,7 +1,7 @@
 import { DAY_MS, getLocalDate, type LocalDate } from './calendar'
 
 const TOLERATED_LAG_MS = 2 * DAY_MS
-export const LAG_ACCEPTANCE_DELAY_MS = DAY_MS
+const LAG_ACCEPTANCE_DELAY_MS = DAY_MS
 
 /** Game time. It holds still while the device clock is behind the latest time seen. */
 export interface GameClock {
@@ -32,4 +32,11 @@ export function advanceGameClock(clock: GameClock, deviceTime: number): GameCloc
   const behindSince = Math.min(clock.behindSince ?? deviceTime, deviceTime)
   if (deviceTime - behindSince >= LAG_ACCEPTANCE_DELAY_MS) return createGameClock(deviceTime)
   return { ...clock, behindSince }
+}
+
+/** The device time at which a lagging device clock becomes the true time, if it will. */
+export function getLagAcceptanceTime({ now, behindSince }: GameClock): number | null {
+  if (behindSince === null) return null
+  const acceptanceTime = behindSince + LAG_ACCEPTANCE_DELAY_MS
+  return now - acceptanceTime > TOLERATED_LAG_MS ? acceptanceTime : null
 }

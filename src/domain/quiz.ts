@@ -1,7 +1,7 @@
 import { QUIZ_QUESTIONS, type QuizQuestion } from '@/content/quiz'
 import { type ActionResult, acceptAction, refuseAction } from './action'
 import { addDays, getStartOfDate, type LocalDate } from './calendar'
-import { LAG_ACCEPTANCE_DELAY_MS } from './game-clock'
+import { getLagAcceptanceTime } from './game-clock'
 import type { GameState, QuizAttempt } from './game-state'
 import { getSeededRandom, hashText, pickOption } from './random'
 
@@ -17,8 +17,7 @@ export function findTodaysAttempt(state: Omit<QuizState, 'progress'>): QuizAttem
 
 /** The device time at which the quiz day changes. */
 export function getNextQuizTime({ clock }: Pick<GameState, 'clock'>): number {
-  if (clock.behindSince !== null) return clock.behindSince + LAG_ACCEPTANCE_DELAY_MS
-  return getStartOfDate(addDays(clock.latestDate, 1))
+  return getLagAcceptanceTime(clock) ?? getStartOfDate(addDays(clock.latestDate, 1))
 }
 
 /** Draws among the least-asked questions, so none repeats until all have been asked. */

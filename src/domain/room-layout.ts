@@ -58,11 +58,12 @@ export function setRoom(state: GameState, room: Room): GameState {
   if (room === state.room) return state
 
   const plantsInReach = getToxicPlantsInReach({ room, plants: state.plants })
-  const isPetSad = room.isPetSad && room.petId === state.room.petId && plantsInReach.length > 0
+  const isSamePet = room.petId === state.room.petId
+  const isPetSad = room.isPetSad && isSamePet && plantsInReach.length > 0
   let nextState: GameState = { ...state, room: { ...room, isPetSad } }
 
   const releasedPlants = getToxicPlantsInReach(state)
-    .filter((plant) => !plantsInReach.includes(plant))
+    .filter((plant) => !isSamePet || !plantsInReach.includes(plant))
     .map((plant) => ({ ...plant, petReachHours: 0 }))
   if (releasedPlants.length > 0) nextState = setPlants(nextState, releasedPlants)
 

@@ -77,15 +77,16 @@ export function createGameStore(
   function reportWriteFailure(error: unknown, retry: () => void): void {
     console.warn(error)
     const dismiss = (): void => setState({ writeFailure: null })
-    setState({
-      writeFailure: {
-        dismiss,
-        retry: () => {
-          dismiss()
-          retry()
-        },
+    const writeFailure: WriteFailure = {
+      dismiss,
+      retry(): void {
+        // A double tap must not repeat the action.
+        if (getState().writeFailure !== writeFailure) return
+        dismiss()
+        retry()
       },
-    })
+    }
+    setState({ writeFailure })
   }
 
   function saveClock(): void {

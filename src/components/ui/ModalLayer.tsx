@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router'
 import {
   type ReactElement,
   type ReactNode,
@@ -39,7 +40,9 @@ export function ModalLayer({
 }: ModalLayerProps): ReactElement | null {
   const id = useId()
   const { activeId, enqueueModal, urgentOverlay, isOpen: isParentOpen } = useParentModalQueue()
-  const isRequested = isVisible && isParentOpen
+  // An alert can open another screen over this one. The modal then waits for the player's return.
+  const isFocused = useIsFocused()
+  const isRequested = isVisible && isParentOpen && isFocused
   const isOpen = isRequested && activeId === id
   const childQueue = useModalQueue(isOpen, urgentOverlay)
 
@@ -53,7 +56,7 @@ export function ModalLayer({
 
   const unmountContent = useEffectEvent(() => {
     setContent(null)
-    if (onClosed) setTimeout(onClosed, MODAL_HANDOFF_MS)
+    if (onClosed && (isFocused || !isVisible)) setTimeout(onClosed, MODAL_HANDOFF_MS)
   })
   // iOS cannot dismiss a modal while it still presents another.
   const isExiting = isMounted && !isOpen && childQueue.activeId === undefined

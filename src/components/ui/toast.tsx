@@ -73,6 +73,8 @@ export function ToastHost(): ReactElement {
   const offset = useTabBarMargin() + TAB_BAR_HEIGHT + TAB_BAR_GAP
   return (
     <Toaster
+      // On iOS the full-window overlay is modal to VoiceOver, and would hide the screen.
+      fullWindowOverlay={false}
       position="bottom-center"
       offset={offset}
       animation={ANIMATION}

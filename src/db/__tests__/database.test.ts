@@ -69,7 +69,11 @@ test('an undo removes only its own care entry from the journal', async () => {
   store.dispatch(careForPlant, { plantId: plant.id, care: { type: 'wipe' } })
   store.dispatch(careForPlant, water)
 
-  store.dispatch(undoCare, { previousPlant: plant, careType: 'water', caredAt: state.clock.now })
+  store.dispatch(undoCare, {
+    previousPlant: plant,
+    careType: 'water',
+    careTimes: [state.clock.now],
+  })
 
   expect(store.readJournal(plant.id)).toMatchObject([{ careType: 'wipe' }])
 })

@@ -64,7 +64,7 @@ describe('undoCare', () => {
     ['feed', { nutrients: 95, health: 3 }],
   ] as const)('restores the plant and the counters after %s on %j', (careType, overrides) => {
     const state = createState(overrides)
-    const undo = { previousPlant: getPlant(state), careType, caredAt: TEST_NOW }
+    const undo = { previousPlant: getPlant(state), careType, careTimes: [TEST_NOW] }
 
     const undone = expectAccepted(undoCare(applyCare(state, { type: careType }), undo)).state
 
@@ -101,6 +101,20 @@ describe('suggested care', () => {
     const cared = expectAccepted(careForAllPlants(state)).state
 
     expect([getPlant(cared).light, cared.room.lampOn]).toEqual([90, true])
+  })
+
+  test('moves a shade plant away when it switches the lamp on for another', () => {
+    const plants = [
+      createTestPlant({ placement: 'lamp', light: 40 }, WINTER),
+      createTestPlant({ id: 'hoya', speciesId: 'hoya', light: 55 }, WINTER),
+    ]
+    const state = createTestState({ plants, ownedItemIds: ['grow-lamp'] }, WINTER)
+
+    expect(getPlant(expectAccepted(careForAllPlants(state)).state).placement).toBe('shelf')
+  })
+
+  test('repots a plant that a root rot cure has left parched', () => {
+    expect(getSuggestedTypes(createState({ rootRot: true, moisture: 10 }))).toContain('repot')
   })
 
   test('lets a weak monstera recover on daily care beside a humidifier', () => {

@@ -96,6 +96,17 @@ describe('clock guard', () => {
     expect(submitAnswer(advanceGame(state, TEST_NOW + DAY_MS).state).ok).toBe(true)
   })
 
+  test('after a corrected jump of 2.5 days, the next question comes after that date', () => {
+    const { state } = advanceGame(createAnsweredState(TEST_NOW + 2.5 * DAY_MS), TEST_NOW)
+    expect(getNextQuizTime(state)).toBe(new Date(2027, 3, 17).getTime())
+  })
+
+  test('flying east past midnight opens the next day on resume', () => {
+    const state = createAnsweredState(Date.UTC(2027, 3, 14, 20))
+    setTimeZone('Asia/Tokyo')
+    expect(advanceHours(state, 1).state.clock.latestDate).toBe('2027-04-15')
+  })
+
   describe('answered at 00:30 on 2026-11-01 in New York', () => {
     const answerTime = Date.parse('2026-11-01T00:30-04:00')
     beforeEach(() => setTimeZone('America/New_York'))

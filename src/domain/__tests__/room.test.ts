@@ -68,6 +68,13 @@ describe('a toxic plant in reach', () => {
     expect(advanceHours(returned, 6).events).toMatchObject([{ type: 'nibbled' }])
   })
 
+  test('is nibbled again by another pet', () => {
+    const { state: dogState } = expectAccepted(
+      choosePet(nibbledState, { petId: 'dog', isRiskAccepted: true }),
+    )
+    expect(advanceHours(dogState, 6).events).toMatchObject([{ type: 'nibbled' }])
+  })
+
   test('makes the pet sad until it is moved away', () => {
     expect([
       nibbledState.room.isPetSad,

@@ -8,6 +8,9 @@ import { type EmitEvent, stepHour } from './step-hour'
 
 export const MAX_CATCH_UP_MS = 14 * DAY_MS
 
+/** A longer gap between two ticks is a wrong year on the device clock, not an absence. */
+export const MAX_PLAUSIBLE_GAP_MS = 730 * DAY_MS
+
 const WINTER_WATER_LOSS_FACTOR = 0.7
 const HOURLY_HUMIDITY_LOSS = 2
 const HOURLY_DUST_GAIN = 1 / 3
@@ -19,13 +22,15 @@ export interface PlantUpdate {
 
 /**
  * Brings `plant` to `now`. Any division of a span of up to 14 days gives the same plant. A longer
- * span simulates its first 14 unpaused days. An inactive or up-to-date plant is returned as is.
+ * span simulates its first 14 unpaused days, or none if it exceeds `MAX_PLAUSIBLE_GAP_MS`. An
+ * inactive or up-to-date plant is returned as is.
  */
 export function advancePlant(plant: Plant, environment: Environment, now: number): PlantUpdate {
   if (plant.status !== 'active' || now <= plant.lastTickAt) return { plant, events: [] }
 
   const draft = createDraft(plant)
-  const until = Math.min(now, getSimulationStart(plant, environment) + MAX_CATCH_UP_MS)
+  const start = getSimulationStart(plant, environment)
+  const until = now - start > MAX_PLAUSIBLE_GAP_MS ? start : Math.min(now, start + MAX_CATCH_UP_MS)
   const events = simulateDraft(draft, environment, until)
   if (draft.status === 'active') {
     draft.lastTickAt = now

@@ -80,7 +80,7 @@ export function usePlantActions(plant: Plant, speech: Speech): PlantActions {
         // `wouldOvershoot` is false for every other care type.
         const careType = care.type as CareUndo['careType']
         speech.setRemark(`tooMuch.${careType}`)
-        offerUndo({ previousPlant: plant, careType, caredAt: state.clock.now })
+        offerUndo({ previousPlant: plant, careType, careTimes: [state.clock.now] })
       } else {
         speech.setRemark(`thanks.${care.type}`)
         withdrawUndo()

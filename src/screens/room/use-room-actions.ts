@@ -8,6 +8,7 @@ import type { DecorSlotId, PlantSlotId } from '@/content/room-slots'
 import { createEnvironment } from '@/domain/environment'
 import type { GameState } from '@/domain/game-state'
 import { choosePet, moveDecorToSlot, movePlantToSlot } from '@/domain/room'
+import { findPlantSlot } from '@/domain/room-layout'
 import { getLightFit } from '@/domain/slot-fit'
 import { useGameStore } from '@/store/game-context'
 import type { DispatchResult } from '@/store/game-store'
@@ -59,21 +60,25 @@ export function useRoomActions(onLampRequired: () => void): RoomActions {
     )
   }
 
-  function reportPlantMove(game: GameState, plantId: string, slotId: PlantSlotId | null): void {
+  function warnOfBadLight(game: GameState, plantId: string): void {
     const plant = game.plants.get(plantId)
-    if (!plant) return
-    reportMove(plant.name, slotId)
-    if (slotId === null || plant.status !== 'active') return
+    const slotId = findPlantSlot(game.room, plantId)
+    if (plant?.status !== 'active' || !slotId) return
     const fit = getLightFit(plant.speciesId, slotId, createEnvironment(game))
-    if (fit === 'low' || fit === 'harsh')
+    if (fit === 'low' || fit === 'harsh') {
       showToast(t(`result.${fit}`, { name: plant.name }), { icon: 'wb-sunny' })
+    }
   }
 
   function movePlant(plantId: string, slotId: PlantSlotId | null): void {
-    dispatchWithConsent(getState().game.room.petId, (isRiskAccepted) =>
-      dispatch(movePlantToSlot, { plantId, slotId, isRiskAccepted }, ({ state }) =>
-        reportPlantMove(state, plantId, slotId),
-      ),
+    const { room, plants } = getState().game
+    const occupantId = slotId && room.plantSlots[slotId]
+    dispatchWithConsent(room.petId, (isRiskAccepted) =>
+      dispatch(movePlantToSlot, { plantId, slotId, isRiskAccepted }, ({ state }) => {
+        reportMove(plants.get(plantId)?.name ?? '', slotId)
+        if (occupantId) warnOfBadLight(state, occupantId)
+        warnOfBadLight(state, plantId)
+      }),
     )
   }
 

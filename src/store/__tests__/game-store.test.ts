@@ -37,6 +37,20 @@ describe('a restart', () => {
     expect(getPlant(await restart())).toMatchObject({ ageHours: 0, moisture: plant.moisture })
   })
 
+  test('opens the save when the stored clock is corrupt', async () => {
+    const { services, restart } = await createTestStore({ state })
+    await services.keyValueStorage.setItem('game-clock', '{"now":18')
+
+    expect(getPlant(await restart())).toEqual(plant)
+  })
+
+  test('runs the plants again after a gap of years', async () => {
+    const { services, restart } = await createTestStore({ state, now: TEST_NOW + 3650 * DAY_MS })
+    services.clock.advance(HOUR_MS)
+
+    expect(getPlant(await restart())?.ageHours).toBe(1)
+  })
+
   test('keeps the latest date seen when the clock was set back', async () => {
     const { store, services, restart } = await createTestStore({ state })
     services.clock.advance(DAY_MS)
@@ -103,4 +117,17 @@ describe('a write that fails after the debit', () => {
     expect(store.getState()).toMatchObject({ game: { coins: 50 }, writeFailure: null })
     expect(onSuccess).toHaveBeenCalledTimes(1)
   })
+})
+
+test('a double tap on Retry applies the action once', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {})
+  const { store, services } = await createTestStore({ state })
+  services.database.failWrite()
+  store.dispatch(careForPlant, { plantId: plant.id, care: { type: 'water' } })
+  const { writeFailure } = store.getState()
+
+  writeFailure?.retry()
+  writeFailure?.retry()
+
+  expect(getPlant(store)?.moisture).toBe(80)
 })

@@ -1,4 +1,5 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native'
+import { act, screen, userEvent } from '@testing-library/react-native'
+import { renderRouter } from 'expo-router/testing-library'
 import { type ReactElement, type ReactNode, useState } from 'react'
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context'
 import { I18nProvider } from '@/i18n/I18nProvider'
@@ -19,6 +20,10 @@ function Providers({ children }: { children: ReactNode }): ReactElement {
       </I18nProvider>
     </SafeAreaInsetsContext>
   )
+}
+
+async function renderInRoute(element: ReactElement): Promise<void> {
+  await renderRouter({ index: () => element }, { wrapper: Providers })
 }
 
 interface DeleteFlowProps {
@@ -56,7 +61,7 @@ async function pressButton(name: string): Promise<void> {
 }
 
 test('a dialog waits until the sheet before it has left the screen', async () => {
-  await render(<DeleteFlow />, { wrapper: Providers })
+  await renderInRoute(<DeleteFlow />)
   await pressButton('Delete')
   expect(screen.queryByTestId('dialog', HIDDEN)).toBeNull()
   await screen.findByTestId('dialog')
@@ -65,7 +70,7 @@ test('a dialog waits until the sheet before it has left the screen', async () =>
 
 test('onClosed runs once, after the sheet has left the screen', async () => {
   const onSheetClosed = jest.fn()
-  await render(<DeleteFlow onSheetClosed={onSheetClosed} />, { wrapper: Providers })
+  await renderInRoute(<DeleteFlow onSheetClosed={onSheetClosed} />)
   await pressButton('Close')
   expect(onSheetClosed).not.toHaveBeenCalled()
   await act(() => jest.advanceTimersByTimeAsync(1000))
@@ -74,7 +79,7 @@ test('onClosed runs once, after the sheet has left the screen', async () => {
 })
 
 test('a dialog inside a sheet opens over it, and leaves before it', async () => {
-  await render(<DeleteFlow isDialogNested />, { wrapper: Providers })
+  await renderInRoute(<DeleteFlow isDialogNested />)
   await pressButton('Delete')
   await pressButton('Confirm')
   await act(() => jest.advanceTimersByTimeAsync(200))

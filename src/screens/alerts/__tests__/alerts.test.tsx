@@ -110,6 +110,16 @@ test.each([
   expect(app.getPathname()).toBe(expectedPathname)
 })
 
+test('a sheet left open under an alert’s plant does not block that plant’s sheets', async () => {
+  const app = await renderSettings('granted')
+  await app.user.press(screen.getByRole('button', { name: 'Quiet hours' }))
+  await act(async () => app.services.notifier.tapAlert({ targetPlantId: 'plant-1' }))
+
+  await app.user.press(screen.getByRole('button', { name: 'More options' }))
+
+  expect(await screen.findByRole('button', { name: 'Rename' })).toBeOnTheScreen()
+})
+
 test('a tap opens its plant from a cold start', async () => {
   const app = await renderApp({
     state: createTestState({ plants: [createTestPlant()] }),

@@ -38,11 +38,16 @@ export function CelebrationDialog({ type, plant }: CelebrationDialogProps): Reac
     )
   }
 
+  /** After a failed write the celebration is still first in the queue, so it opens again. */
+  function handleClosed(): void {
+    if (!dispatch(dismissCelebration, { plantId: plant.id }).ok) setPhase('open')
+  }
+
   return (
     <Dialog
       isVisible={phase !== 'closed'}
       onClose={() => setPhase('closed')}
-      onClosed={() => dispatch(dismissCelebration, { plantId: plant.id })}
+      onClosed={handleClosed}
       title={t(`celebration.${type}.title`, { name: plant.name })}
       message={t(`celebration.${type}.message`, { stage: t(`common:stages.${plant.stage}`) })}
       picture={<CelebrationPicture type={type} plant={plant} isDeparting={phase === 'departing'} />}

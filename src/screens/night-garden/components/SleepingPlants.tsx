@@ -45,7 +45,7 @@ function SleepingPlantButton({
       aria-label={t('sleepingPlant', { name: plant.name })}
       testID={`sleeping-${slotId}`}
       onPress={() => onSpeak({ text: t(`voice:${plant.personality}.asleep`), rect })}
-      className="absolute rounded-md bg-coin opacity-0 active:opacity-20"
+      className="absolute rounded-md active:bg-coin active:opacity-20"
       style={{ left: rect.x + (rect.width - width) / 2, top: rect.y, width, height: rect.height }}
     />
   )

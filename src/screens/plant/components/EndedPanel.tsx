@@ -28,13 +28,13 @@ export function EndedPanel({ name, status, onDeletePress }: EndedPanelProps): Re
       <Button
         label={t('ended.memorial')}
         icon="local-florist"
-        onPress={() => router.push('/memorial')}
+        onPress={() => router.navigate('/memorial')}
       />
       <Button
         label={t('ended.adopt')}
         icon="add"
         variant="secondary"
-        onPress={() => router.push('/adopt')}
+        onPress={() => router.navigate('/adopt')}
       />
       <Button
         label={t('common:buttons.delete')}

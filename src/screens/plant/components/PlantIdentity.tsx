@@ -55,7 +55,7 @@ export function PlantIdentity({ plant }: { plant: Plant }): ReactElement {
         </Text>
         <Pressable
           role="link"
-          onPress={() => router.push(`/species/${plant.speciesId}`)}
+          onPress={() => router.navigate(`/species/${plant.speciesId}`)}
           className="-my-3 min-h-11 flex-row items-center active:opacity-70"
         >
           <Text variant="label" weight="bold" color="primary">

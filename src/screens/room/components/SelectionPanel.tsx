@@ -51,7 +51,7 @@ export function SelectionPanel({
                 {...buttonProps}
                 variant="primary"
                 label={t('selection.open')}
-                onPress={() => router.push(`/plant/${item.id}`)}
+                onPress={() => router.navigate(`/plant/${item.id}`)}
               />
               <Button
                 {...buttonProps}
