@@ -1,10 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
-import { Pressable, useWindowDimensions, View } from 'react-native'
+import { Pressable, View } from 'react-native'
+import { useWindowClass } from '@/components/use-window-class'
 import { Icon } from './ui/Icon'
 import { Text } from './ui/Text'
-
-/** Below this window width, in points at normal text size, three columns would split words. */
-const THREE_COLUMN_MIN_WIDTH = 360
 
 interface ItemTileProps {
   label: string
@@ -23,9 +21,9 @@ export function ItemTile({
   onPress,
   children,
 }: ItemTileProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions()
+  const { isNarrow } = useWindowClass()
   return (
-    <View className={width / fontScale < THREE_COLUMN_MIN_WIDTH ? 'w-1/2 p-1' : 'w-1/3 p-1'}>
+    <View className={isNarrow ? 'w-1/2 p-1' : 'w-1/3 p-1'}>
       <Pressable
         role={isSelected === undefined ? 'button' : 'radio'}
         aria-label={label}
@@ -35,7 +33,7 @@ export function ItemTile({
         className={`grow items-center rounded-row border-2 bg-card px-1 py-3 active:opacity-70 ${isSelected ? 'border-primary' : 'border-card'}`}
       >
         {children}
-        <Text variant="caption" weight="bold" className="mt-2 text-center">
+        <Text variant="caption" weight="bold" className="mt-2 max-w-full text-center">
           {label}
         </Text>
         {caption !== undefined && (

@@ -14,6 +14,7 @@ import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
 import { ProgressBar } from '@/components/ui/ProgressBar'
 import { Text } from '@/components/ui/Text'
+import { useWindowClass } from '@/components/use-window-class'
 import { type AchievementProgress, claimAchievement } from '@/domain/achievements'
 import { AchievementBadge } from '@/graphics/sprites/AchievementBadge'
 import { PixelIcon } from '@/graphics/sprites/PixelIcon'
@@ -28,6 +29,7 @@ export const AchievementRow = memo(function AchievementRow({
   const { t } = useTranslation(['achievements', 'common'])
   const dispatch = useDispatch()
   const playFeedback = useFeedback()
+  const { isNarrow } = useWindowClass()
   const badgeScale = useSharedValue(1)
   const badgeStyle = useAnimatedStyle(() => ({ transform: [{ scale: badgeScale.get() }] }))
   const name = t(`items.${id}.name`)
@@ -41,55 +43,64 @@ export const AchievementRow = memo(function AchievementRow({
     })
   }
 
+  const reward = (
+    <>
+      {status === 'claimable' && (
+        <Button
+          label={t('claim', { count: coins })}
+          accessibilityLabel={t('claimLabel', { name, count: coins })}
+          leading={<PixelIcon name="coin" size={20} />}
+          variant="coin"
+          size="small"
+          testID={`claim-${id}`}
+          onPress={claimReward}
+        />
+      )}
+      {status === 'claimed' && (
+        // As tall as the button that it replaces, so that the rows below keep their positions.
+        <View className={`min-h-11 justify-center ${isNarrow ? 'items-center' : 'items-start'}`}>
+          <Badge label={t('claimed')} icon="check" size="large" />
+        </View>
+      )}
+    </>
+  )
+
   return (
     <Card
       radius="row"
       accent={status === 'claimable' ? 'gold' : undefined}
       testID={`achievement-${id}`}
-      className="flex-row items-center gap-4"
+      className="gap-3"
     >
-      <Animated.View style={badgeStyle}>
-        <AchievementBadge achievementId={id} isLocked={status === 'locked'} size={64} />
-      </Animated.View>
-      <View className="flex-1 gap-2">
-        <View accessible>
-          <Text weight="bold">{name}</Text>
-          <Text variant="label" color="muted">
-            {t(`items.${id}.description`)}
-          </Text>
-        </View>
-        {status === 'claimable' && (
-          <Button
-            label={t('claim', { count: coins })}
-            accessibilityLabel={t('claimLabel', { name, count: coins })}
-            leading={<PixelIcon name="coin" size={20} />}
-            variant="coin"
-            size="small"
-            testID={`claim-${id}`}
-            onPress={claimReward}
-          />
-        )}
-        {status === 'claimed' && (
-          // As tall as the button that it replaces, so that the rows below keep their positions.
-          <View className="min-h-11 items-start justify-center">
-            <Badge label={t('claimed')} icon="check" size="large" />
+      <View className="flex-row items-center gap-4">
+        <Animated.View style={badgeStyle}>
+          <AchievementBadge achievementId={id} isLocked={status === 'locked'} size={64} />
+        </Animated.View>
+        <View className="flex-1 gap-2">
+          <View accessible>
+            <Text weight="bold">{name}</Text>
+            <Text variant="label" color="muted">
+              {t(`items.${id}.description`)}
+            </Text>
           </View>
-        )}
-        {status === 'locked' && (
-          <View className="gap-1">
-            <ProgressBar progress={value / target} label={name} valueText={progressText} />
-            <View className="flex-row flex-wrap items-center gap-x-1">
-              <Text variant="caption" color="muted" className="grow">
-                {progressText}
-              </Text>
-              <PixelIcon name="coin" size={16} />
-              <Text variant="caption" weight="bold" color="gold">
-                {t('common:coins.amount', { count: coins })}
-              </Text>
+          {!isNarrow && reward}
+          {status === 'locked' && (
+            <View className="gap-1">
+              <ProgressBar progress={value / target} label={name} valueText={progressText} />
+              <View className="flex-row flex-wrap items-center gap-x-1">
+                <Text variant="caption" color="muted" className="grow">
+                  {progressText}
+                </Text>
+                <PixelIcon name="coin" size={16} />
+                <Text variant="caption" weight="bold" color="gold">
+                  {t('common:coins.amount', { count: coins })}
+                </Text>
+              </View>
             </View>
-          </View>
-        )}
+          )}
+        </View>
       </View>
+      {isNarrow && reward}
     </Card>
   )
 })

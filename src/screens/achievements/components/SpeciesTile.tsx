@@ -6,6 +6,7 @@ import { PlantStand } from '@/components/PlantStand'
 import { Badge } from '@/components/ui/Badge'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
+import { useWindowClass } from '@/components/use-window-class'
 import type { Species } from '@/content/species'
 import { LAST_STAGE } from '@/domain/plant'
 import { getSpeciesAppearance } from '@/domain/species-appearance'
@@ -14,6 +15,7 @@ import { useGame } from '@/store/game-context'
 /** A species at the highest stage that the player has reached, or its silhouette if never owned. */
 export function SpeciesTile({ species: { id, canBloom } }: { species: Species }): ReactElement {
   const { t } = useTranslation(['achievements', 'common', 'species'])
+  const { isNarrow } = useWindowClass()
   const record = useGame((game) => game.progress.collection[id])
   return (
     <Card
@@ -32,8 +34,12 @@ export function SpeciesTile({ species: { id, canBloom } }: { species: Species })
         isMuted={!record}
         isSilhouette={!record}
       />
-      <View className="gap-1.5 p-2">
-        <Text weight="bold" color={record ? 'foreground' : 'muted'}>
+      <View className={`gap-1.5 py-2 ${isNarrow ? 'px-1' : 'px-2'}`}>
+        <Text
+          variant={isNarrow ? 'label' : 'body'}
+          weight="bold"
+          color={record ? 'foreground' : 'muted'}
+        >
           {t(`species:${id}.name`)}
         </Text>
         {record ? (

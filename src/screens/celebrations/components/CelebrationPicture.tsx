@@ -1,9 +1,10 @@
 import { type ReactElement, useEffect, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 import { SpeechBubble } from '@/components/SpeechBubble'
 import { useRoomAmbience } from '@/components/use-room-ambience'
 import { useSpriteDescription } from '@/components/use-sprite-description'
+import { useWindowClass } from '@/components/use-window-class'
 import type { PlantAppearance } from '@/domain/appearance'
 import type { Celebration } from '@/domain/game-state'
 import type { Plant } from '@/domain/plant'
@@ -13,7 +14,6 @@ import { CelebrationScene } from '@/graphics/celebration/CelebrationScene'
 import { useFeedback } from '@/store/use-feedback'
 
 const VOICE_KEYS = { grew: 'grew', bloomed: 'bloom', departed: 'goodbye' } as const
-const SHORT_WINDOW_HEIGHT = 700
 
 interface CelebrationPictureProps {
   type: Celebration['type']
@@ -31,7 +31,7 @@ export function CelebrationPicture({
   const describeSprite = useSpriteDescription()
   const playFeedback = useFeedback()
   const ambience = useRoomAmbience()
-  const sceneHeight = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 150 : 220
+  const sceneHeight = useWindowClass().isShort ? 150 : 220
   const [size, setSize] = useState({ width: 0, height: 0 })
 
   useEffect(() => playFeedback(type === 'departed' ? 'coins' : 'growth'), [playFeedback, type])

@@ -45,6 +45,15 @@ test('a visitor arrives with feedback, and a double tap collects its gift once',
   expect(app.services.sound.playedEvents).toEqual(['visitor', 'coins'])
 })
 
+test('a press on the present in the scene collects the gift', async () => {
+  const app = await renderNightGarden(NIGHT, HEDGEHOG_ROLLS)
+
+  await app.user.press(screen.getByTestId('scene-gift'))
+
+  expect(screen.getByLabelText('You have 13 coins')).toBeOnTheScreen()
+  expect(screen.queryByTestId('scene-gift')).toBeNull()
+})
+
 test('each opening rolls once, however long it lasts', async () => {
   const app = await renderNightGarden(NIGHT, [0.9, ...HEDGEHOG_ROLLS])
   await app.advanceClock(3 * HOUR_MS)

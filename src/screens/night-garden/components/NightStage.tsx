@@ -8,12 +8,13 @@ import { findTonightsVisit, findUncollectedVisit } from '@/domain/night-garden'
 import { FireflyLayer } from '@/graphics/night/FireflyLayer'
 import { GlowingArrival } from '@/graphics/night/GlowingArrival'
 import { RoomScene } from '@/graphics/room/RoomScene'
-import { mirrorRect, type RoomViewport } from '@/graphics/room/room-geometry'
+import { getViewportRect, mirrorRect, type RoomViewport } from '@/graphics/room/room-geometry'
 import type { Rect } from '@/graphics/room/room-layout'
 import { SpriteLayer } from '@/graphics/sprites/SpriteLayer'
 import { VisitorLayer } from '@/graphics/sprites/VisitorLayer'
 import { useSceneTime } from '@/graphics/use-scene-time'
 import { useGame } from '@/store/game-context'
+import { GiftTarget } from './GiftTarget'
 import { SleepingPlants } from './SleepingPlants'
 
 // Art pixels, with the window on the left.
@@ -30,7 +31,7 @@ export function NightStage({ viewport }: { viewport: RoomViewport }): ReactEleme
   const time = useSceneTime()
   const isNight = useGame((game) => getNightDate(game.clock.now) !== null)
   const visitorId = useGame((game) => findTonightsVisit(game)?.visitorId)
-  const hasGift = useGame((game) => findUncollectedVisit(game) !== undefined)
+  const giftVisit = useGame(findUncollectedVisit)
   const visitorFrame = visitorId && mirrorRect(VISITOR_FRAMES[visitorId], contents.windowSide)
   const giftFrame = mirrorRect(GIFT_FRAME, contents.windowSide)
 
@@ -54,7 +55,7 @@ export function NightStage({ viewport }: { viewport: RoomViewport }): ReactEleme
               />
             </GlowingArrival>
           )}
-          {hasGift && (
+          {giftVisit && (
             <GlowingArrival frame={giftFrame} time={time}>
               <SpriteLayer name="gift" x={giftFrame.x} y={giftFrame.y} />
             </GlowingArrival>
@@ -62,6 +63,7 @@ export function NightStage({ viewport }: { viewport: RoomViewport }): ReactEleme
         </RoomScene>
       </View>
       <SleepingPlants viewport={viewport} />
+      {giftVisit && <GiftTarget visit={giftVisit} rect={getViewportRect(giftFrame, viewport)} />}
     </View>
   )
 }

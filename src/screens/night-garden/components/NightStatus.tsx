@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/Button'
+import { useWindowClass } from '@/components/use-window-class'
 import { hasActivePlant } from '@/domain/adoption'
 import { getNightDate, NIGHT_END_HOUR, NIGHT_START_HOUR } from '@/domain/calendar'
 import { findTonightsVisit, findUncollectedVisit } from '@/domain/night-garden'
@@ -13,6 +14,7 @@ import { VisitCard } from './VisitCard'
 export function NightStatus(): ReactElement {
   const { t } = useTranslation('night')
   const { formatTimeOfDay } = useFormatters()
+  const { isShort } = useWindowClass()
   const visit = useGame((game) => findUncollectedVisit(game) ?? findTonightsVisit(game))
   const hasPlant = useGame(hasActivePlant)
   const isNight = useGame((game) => getNightDate(game.clock.now) !== null)
@@ -24,7 +26,12 @@ export function NightStatus(): ReactElement {
   if (!hasPlant) {
     return (
       <NightCard icon="seed-packet" title={t('empty.title')} message={t('empty.message', hours)}>
-        <Button icon="add" label={t('empty.adopt')} onPress={() => router.navigate('/adopt')} />
+        <Button
+          size={isShort ? 'small' : 'large'}
+          icon="add"
+          label={t('empty.adopt')}
+          onPress={() => router.navigate('/adopt')}
+        />
       </NightCard>
     )
   }

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { Pressable, useWindowDimensions, View } from 'react-native'
 import { SpeechBubble } from '@/components/SpeechBubble'
 import { announceMessage } from '@/components/ui/announce'
 import { PLANT_SLOT_IDS, type PlantSlotId } from '@/content/room-slots'
@@ -11,8 +11,6 @@ import { useGame } from '@/store/game-context'
 const SPEECH_DURATION_MS = 4000
 const BUBBLE_WIDTH = 200
 const BUBBLE_MARGIN = 8
-/** The lowest `y`, in points, of a bubble's tail at which two lines fit above it. */
-const MIN_TAIL_Y = 76
 /** Adjacent plant frames overlap, so a target covers only this share of its frame's width. */
 const TARGET_WIDTH_RATIO = 0.75
 
@@ -56,17 +54,20 @@ function AnchoredBubble({
   rect,
   viewport,
 }: Speech & { viewport: RoomViewport }): ReactElement {
+  const { fontScale } = useWindowDimensions()
+  const width = Math.min(BUBBLE_WIDTH * fontScale, viewport.width - 2 * BUBBLE_MARGIN)
   const speakerX = rect.x + rect.width / 2
-  const maxLeft = viewport.width - BUBBLE_WIDTH - BUBBLE_MARGIN
-  const left = Math.min(maxLeft, Math.max(BUBBLE_MARGIN, speakerX - BUBBLE_WIDTH / 2))
-  const tailY = Math.max(MIN_TAIL_Y, rect.y + rect.height / 4)
+  const maxLeft = viewport.width - width - BUBBLE_MARGIN
+  const left = Math.min(maxLeft, Math.max(BUBBLE_MARGIN, speakerX - width / 2))
+  const tailY = rect.y + rect.height / 4
   return (
+    // A bubble taller than `minHeight` extends downwards, so that the scene's top does not clip it.
     <View
       pointerEvents="none"
-      className="absolute"
-      style={{ left, width: BUBBLE_WIDTH, bottom: viewport.height - tailY }}
+      className="absolute justify-end"
+      style={{ top: BUBBLE_MARGIN, left, width, minHeight: tailY - BUBBLE_MARGIN }}
     >
-      <SpeechBubble text={text} tailOffset={speakerX - left - BUBBLE_WIDTH / 2} />
+      <SpeechBubble text={text} tailOffset={speakerX - left - width / 2} />
     </View>
   )
 }

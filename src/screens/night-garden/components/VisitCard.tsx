@@ -1,25 +1,16 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/Button'
-import { showToast } from '@/components/ui/toast'
+import { useWindowClass } from '@/components/use-window-class'
 import type { Visit } from '@/domain/game-state'
-import { collectGift } from '@/domain/night-garden'
 import { PixelIcon } from '@/graphics/sprites/PixelIcon'
-import { useDispatch } from '@/store/game-context'
-import { useFeedback } from '@/store/use-feedback'
+import { useGiftCollection } from '../use-gift-collection'
 import { NightCard } from './NightCard'
 
 export function VisitCard({ visit }: { visit: Visit }): ReactElement {
   const { t } = useTranslation('night')
-  const dispatch = useDispatch()
-  const playFeedback = useFeedback()
-
-  function collectCoins(): void {
-    dispatch(collectGift, { visitId: visit.id }, () => {
-      playFeedback('coins')
-      showToast(t('gift.result', { count: visit.coins }), { icon: 'redeem' })
-    })
-  }
+  const { isShort } = useWindowClass()
+  const collectCoins = useGiftCollection()
 
   return (
     <NightCard
@@ -30,9 +21,10 @@ export function VisitCard({ visit }: { visit: Visit }): ReactElement {
       {!visit.isCollected && (
         <Button
           variant="coin"
+          size={isShort ? 'small' : 'large'}
           leading={<PixelIcon name="coin" size={24} />}
           label={t('gift.collect', { count: visit.coins })}
-          onPress={collectCoins}
+          onPress={() => collectCoins(visit)}
           testID="collect-gift"
         />
       )}

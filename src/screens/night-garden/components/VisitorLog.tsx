@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
+import { useWindowClass } from '@/components/use-window-class'
 import { VISITOR_IDS, type VisitorId } from '@/content/visitors'
 import type { Visit } from '@/domain/game-state'
 import { PixelIcon } from '@/graphics/sprites/PixelIcon'
@@ -21,6 +22,7 @@ function VisitorRow({ visitorId, visits }: VisitorRowProps): ReactElement {
   const { t } = useTranslation('night')
   const { formatDate } = useFormatters()
   const { colors } = useTheme()
+  const { isNarrow } = useWindowClass()
   const lastVisit = visits[visits.length - 1]
   return (
     <Card radius="row" isPadded={false} testID={`visitor-${visitorId}`}>
@@ -29,7 +31,11 @@ function VisitorRow({ visitorId, visits }: VisitorRowProps): ReactElement {
           className="rounded-md p-1.5"
           style={{ backgroundColor: lastVisit ? SWATCHES.midnight : colors.inset }}
         >
-          <PixelIcon name={visitorId} size={64} tintColor={lastVisit ? undefined : colors.muted} />
+          <PixelIcon
+            name={visitorId}
+            size={isNarrow ? 48 : 64}
+            tintColor={lastVisit ? undefined : colors.muted}
+          />
         </View>
         <View className="flex-1 gap-0.5">
           <Text weight="bold">

@@ -4,10 +4,10 @@ import { MASCOT_APPEARANCE } from '@/components/Mascot'
 import { PlantStand } from '@/components/PlantStand'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
+import { useWindowClass } from '@/components/use-window-class'
 import type { Mood } from '@/domain/plant'
 import { PixelIcon } from '@/graphics/sprites/PixelIcon'
 import type { ColorName } from '@/theme/color-names'
-import { useIsCompact } from '../use-is-compact'
 
 interface MascotCardProps {
   title: string
@@ -24,7 +24,8 @@ export function MascotCard({
   mood,
   children,
 }: MascotCardProps): ReactElement {
-  const isCompact = useIsCompact()
+  const { isNarrow, isShort } = useWindowClass()
+  const isCompact = isNarrow || isShort
   return (
     <Card isPadded={false} className="p-3">
       <View className="flex-row items-center gap-4">

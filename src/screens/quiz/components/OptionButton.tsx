@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
-import { useIsCompact } from '../use-is-compact'
+import { useWindowClass } from '@/components/use-window-class'
 
 const OPTION_LETTERS = 'ABCD'
 
@@ -13,7 +13,7 @@ interface OptionButtonProps {
 }
 
 export function OptionButton({ index, label, onPress }: OptionButtonProps): ReactElement {
-  const isCompact = useIsCompact()
+  const { isShort } = useWindowClass()
   return (
     <Card
       radius="row"
@@ -21,7 +21,7 @@ export function OptionButton({ index, label, onPress }: OptionButtonProps): Reac
       onPress={onPress}
       accessibilityLabel={label}
       testID={`quiz-option-${index}`}
-      className={`flex-row items-center gap-3 ${isCompact ? 'min-h-11 px-2 py-1' : 'min-h-14 px-3 py-2'}`}
+      className={`flex-row items-center gap-3 ${isShort ? 'min-h-11 px-2 py-1' : 'min-h-14 px-3 py-2'}`}
     >
       <View className="min-h-9 min-w-9 items-center justify-center rounded-full bg-primary-tint">
         <Text weight="bold" color="primary" maxFontSizeMultiplier={1.4}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { announceMessage } from '@/components/ui/announce'
 import { Text } from '@/components/ui/Text'
+import { useWindowClass } from '@/components/use-window-class'
 import {
   answerQuiz,
   CORRECT_ANSWER_COINS,
@@ -11,7 +12,6 @@ import {
 } from '@/domain/quiz'
 import { useDispatch, useGame } from '@/store/game-context'
 import { useFeedback } from '@/store/use-feedback'
-import { useIsCompact } from '../use-is-compact'
 import { useQuestionText } from '../use-question-text'
 import { MascotCard } from './MascotCard'
 import { OptionButton } from './OptionButton'
@@ -20,7 +20,7 @@ export function QuestionView({ onAnswered }: { onAnswered(): void }): ReactEleme
   const { t } = useTranslation('quiz')
   const getText = useQuestionText()
   const question = useGame(getTodaysQuestion)
-  const isCompact = useIsCompact()
+  const { isShort } = useWindowClass()
   const dispatch = useDispatch()
   const playFeedback = useFeedback()
 
@@ -52,7 +52,7 @@ export function QuestionView({ onAnswered }: { onAnswered(): void }): ReactEleme
         })}
         mood="content"
       >
-        <Text variant={isCompact ? 'body' : 'heading'} weight="bold" testID="quiz-question">
+        <Text variant={isShort ? 'body' : 'heading'} weight="bold" testID="quiz-question">
           {getText(question.questionKey)}
         </Text>
       </MascotCard>

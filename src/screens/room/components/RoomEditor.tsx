@@ -71,16 +71,23 @@ export function RoomEditor({ selection, onOpenModal, onChangePot }: RoomEditorPr
             <RoomStage ref={stageRef} viewport={viewport} selection={selection} />
             {!item && <EmptyRoomCard />}
           </View>
-          {/* It stays mounted while hidden, because a drag from the tray needs its gesture. */}
           <View
             aria-hidden={item !== null}
             collapsable={false}
             className="gap-3"
-            style={item ? { opacity: 0, pointerEvents: 'none', minHeight: panelHeight } : undefined}
+            style={{ minHeight: item ? panelHeight : 0 }}
           >
             <PetNotice onSelectPlant={(id) => selection.selectItem({ kind: 'plant', id })} />
             <RoomToolbar onOpen={onOpenModal} />
             <Tray selection={selection} />
+            {/* An opaque sibling hides the tray and blocks new touches. A drag from the tray needs
+                its ancestors to stay mounted, opaque and touchable until the gesture ends. */}
+            {item && (
+              <View
+                testID="tray-cover"
+                className="absolute inset-x-0 -top-3 -bottom-4 bg-background"
+              />
+            )}
           </View>
         </View>
       </ScrollView>

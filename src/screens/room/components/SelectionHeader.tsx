@@ -8,6 +8,9 @@ import type { RoomItem } from '../room-item'
 import { useItemName } from '../use-item-name'
 import { ItemPicture } from './ItemPicture'
 
+/** Both lines must fit in the height of the header that they cover. */
+const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 }
+
 /** Covers the title while `item` is being moved, so that the scene below it does not shift. */
 export function SelectionHeader({
   item,
@@ -23,10 +26,10 @@ export function SelectionHeader({
     <View className="absolute inset-0 flex-row items-center gap-3 bg-background px-5">
       <ItemPicture item={item} size={48} />
       <View className="flex-1">
-        <Text role="heading" variant="heading" numberOfLines={1}>
+        <Text role="heading" variant="heading" {...TEXT_PROPS}>
           {name}
         </Text>
-        <Text variant="label" color="muted" numberOfLines={1}>
+        <Text variant="label" color="muted" adjustsFontSizeToFit {...TEXT_PROPS}>
           {t('selection.instruction')}
         </Text>
       </View>

@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
+import { useWindowClass } from '@/components/use-window-class'
 import { useGame } from '@/store/game-context'
 import { useTheme } from '@/theme/theme-context'
 import { findItemSlot, type RoomItem } from '../room-item'
@@ -26,6 +27,7 @@ export function SelectionPanel({
 }: SelectionPanelProps): ReactElement {
   const { t } = useTranslation(['room', 'common'])
   const { shadows } = useTheme()
+  const { isNarrow } = useWindowClass()
   const isInTray = useGame((game) => findItemSlot(game.room, item) === null)
   const buttonProps = { size: 'small', variant: 'secondary', className: 'grow' } as const
 
@@ -44,7 +46,7 @@ export function SelectionPanel({
           </Text>
         </View>
       ) : (
-        <View className="flex-row flex-wrap gap-1.5">
+        <View className="flex-row flex-wrap gap-1">
           {item.kind === 'plant' && (
             <>
               <Button
@@ -57,7 +59,7 @@ export function SelectionPanel({
                 {...buttonProps}
                 label={t('selection.changePot')}
                 accessibilityLabel={t('selection.changePotLabel')}
-                icon="palette"
+                icon={isNarrow ? undefined : 'palette'}
                 testID="change-pot"
                 onPress={() => onChangePot(item.id)}
               />
@@ -74,7 +76,7 @@ export function SelectionPanel({
               {...buttonProps}
               label={t('selection.toTray')}
               accessibilityLabel={t('selection.toTrayLabel')}
-              icon="move-to-inbox"
+              icon={isNarrow ? undefined : 'move-to-inbox'}
               onPress={() => selection.placeItem(null)}
             />
           )}

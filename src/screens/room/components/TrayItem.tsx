@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { Text } from '@/components/ui/Text'
 import type { RoomItem } from '../room-item'
 import { useItemDescription } from '../use-item-description'
@@ -10,6 +10,8 @@ import { DraggableButton } from './DraggableButton'
 import { ItemPicture } from './ItemPicture'
 
 const PICTURE_SIZE = 64
+/** In points, at a font scale of 1. */
+const TILE_WIDTH = 96
 
 export function TrayItem({
   item,
@@ -19,6 +21,7 @@ export function TrayItem({
   selection: Selection
 }): ReactElement {
   const { t } = useTranslation('room')
+  const { fontScale } = useWindowDimensions()
   const name = useItemName(item)
   const description = useItemDescription(item)
   return (
@@ -30,7 +33,8 @@ export function TrayItem({
       accessibilityHint={description}
       testID={`tray-${item.id}`}
       onPress={() => selection.selectItem(item)}
-      className="mr-2 w-24 items-center rounded-row bg-card px-2 pt-1 pb-2 active:opacity-70"
+      className="mr-2 items-center rounded-row bg-card px-2 pt-1 pb-2 active:opacity-70"
+      style={{ width: TILE_WIDTH * fontScale }}
     >
       <View className="pointer-events-none h-16 justify-end">
         <ItemPicture item={item} size={PICTURE_SIZE} />

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 import { type ReactNode, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { Pressable, useWindowDimensions, View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { getAppearance } from '@/domain/appearance'
@@ -9,6 +9,8 @@ import { PlantSprite } from '@/graphics/plant/PlantSprite'
 import { useGame } from '@/store/game-context'
 
 const LIST_PADDING = { paddingLeft: 20, paddingRight: 12 }
+/** In points, at a font scale of 1. */
+const TILE_WIDTH = 80
 
 interface PlantPickerProps {
   selectedPlantId: string | undefined
@@ -18,6 +20,7 @@ interface PlantPickerProps {
 /** Selects the active plant for a pot preview. It renders nothing with fewer than two plants. */
 export function PlantPicker({ selectedPlantId, onSelect }: PlantPickerProps): ReactNode {
   const { t } = useTranslation('shop')
+  const { fontScale } = useWindowDimensions()
   const plants = useGame((game) => game.plants)
   const activePlants = useMemo(
     () => [...plants.values()].filter(({ status }) => status === 'active'),
@@ -44,7 +47,8 @@ export function PlantPicker({ selectedPlantId, onSelect }: PlantPickerProps): Re
             aria-label={plant.name}
             aria-checked={plant.id === selectedPlantId}
             onPress={() => onSelect(plant.id)}
-            className={`mr-2 w-20 items-center rounded-row border-2 bg-card px-1 pt-1 pb-2 active:opacity-70 ${plant.id === selectedPlantId ? 'border-primary' : 'border-card'}`}
+            style={{ width: TILE_WIDTH * fontScale }}
+            className={`mr-2 items-center rounded-row border-2 bg-card px-1 pt-1 pb-2 active:opacity-70 ${plant.id === selectedPlantId ? 'border-primary' : 'border-card'}`}
           >
             <PlantSprite appearance={getAppearance(plant)} size={64} />
             <Text variant="caption" weight="bold" numberOfLines={1} className="max-w-full">

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { Badge } from '@/components/ui/Badge'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
+import { useWindowClass } from '@/components/use-window-class'
 import type { Item } from '@/content/items'
 import { getItemStatus, getMissingCoins } from '@/domain/shop'
 import { PixelIcon } from '@/graphics/sprites/PixelIcon'
@@ -15,6 +16,7 @@ import { ItemArt } from './ItemArt'
 export function ShopTile({ item, onPress }: { item: Item; onPress(): void }): ReactElement {
   const { t } = useTranslation(['shop', 'common'])
   const { formatNumber } = useFormatters()
+  const { isNarrow } = useWindowClass()
   const { name } = useItemText(item)
   const status = useGame((game) => getItemStatus(game, item.id))
   const missing = useGame((game) => getMissingCoins(game, item.id))
@@ -26,10 +28,10 @@ export function ShopTile({ item, onPress }: { item: Item; onPress(): void }): Re
       onPress={onPress}
       accessibilityLabel={t(`tile.label.${status}`, { name, price, missing })}
       testID={`item-${item.id}`}
-      className="grow p-2"
+      className={isNarrow ? 'grow p-1.5' : 'grow p-2'}
     >
       <ItemArt item={item} />
-      <View className="grow justify-between gap-1.5 px-2 pt-2.5 pb-2">
+      <View className={`grow justify-between gap-1.5 pt-2.5 pb-2 ${isNarrow ? 'px-1' : 'px-2'}`}>
         <Text variant="label" weight="bold">
           {name}
         </Text>
