@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, gte, lte, max, sql } from 'drizzle-orm'
+import { and, eq, getTableColumns, gte, max, sql } from 'drizzle-orm'
 import type { GameEvent } from '@/domain/events'
 import {
   CATEGORY_BY_ENTRY_TYPE,
@@ -8,45 +8,43 @@ import {
 } from '@/domain/journal'
 import type { Database } from './database'
 import { journalEntries } from './schema'
-import { prepareRowWriter } from './statements'
+import { prepareRowsWriter } from './statements'
 
 export interface JournalQueries {
   /** The entries of one plant, or of every plant without `plantId`, oldest first. */
   readJournal(plantId?: string): JournalEntry[]
-  writeEntry(entry: JournalEntry): void
-  /** Records `event`, and drops the plant's oldest entries of that category past its limit. */
-  writeEvent(event: GameEvent): void
+  writeEntries(entries: readonly JournalEntry[]): void
+  /** Records `events`, and drops each plant's oldest entries past the limit of their category. */
+  writeEvents(events: readonly GameEvent[]): void
 }
 
 export function createJournalQueries(database: Database): JournalQueries {
   const { id, category, ...entryColumns } = getTableColumns(journalEntries)
-  const writeRow = prepareRowWriter(database, journalEntries)
-  const isSameGroup = and(
-    eq(journalEntries.plantId, sql.placeholder('plantId')),
-    eq(category, sql.placeholder('category')),
-  )
-  const newestDroppedId = database
-    .select({ id })
-    .from(journalEntries)
-    .where(isSameGroup)
-    .orderBy(desc(id))
-    .limit(1)
-    .offset(sql.placeholder('limit'))
-  const pruneGroup = database
+  const writeRows = prepareRowsWriter(database, journalEntries)
+  const categoryName = sql.placeholder('category')
+  const deleteOldestRows = database
     .delete(journalEntries)
-    .where(and(isSameGroup, lte(id, newestDroppedId)))
+    .where(sql`id in (
+      select entry.id from json_each(${sql.placeholder('plantIds')}) plant
+      cross join ${journalEntries} entry
+      where entry.plant_id = plant.value and entry.category = ${categoryName} and entry.id <= (
+        select id from ${journalEntries} where plant_id = plant.value and category = ${categoryName}
+        order by id desc limit 1 offset ${sql.placeholder('limit')}
+      )
+    )`)
     .prepare()
 
-  function writeEntry(entry: JournalEntry): void {
-    // SQLite assigns the next id to a null integer primary key.
-    writeRow({ ...entry, id: undefined, category: CATEGORY_BY_ENTRY_TYPE[entry.type] })
+  function writeEntries(entries: readonly JournalEntry[]): void {
+    writeRows(entries.map((entry) => ({ ...entry, category: CATEGORY_BY_ENTRY_TYPE[entry.type] })))
   }
 
-  function writeBoundedEntry(entry: JournalEntry): void {
-    writeEntry(entry)
-    const entryCategory = CATEGORY_BY_ENTRY_TYPE[entry.type]
-    const limit = JOURNAL_LIMITS[entryCategory]
-    pruneGroup.run({ plantId: entry.plantId, category: entryCategory, limit })
+  function pruneJournals(addedEntries: readonly JournalEntry[]): void {
+    for (const [name, limit] of Object.entries(JOURNAL_LIMITS)) {
+      const entries = addedEntries.filter(({ type }) => CATEGORY_BY_ENTRY_TYPE[type] === name)
+      if (entries.length === 0) continue
+      const plantIds = JSON.stringify([...new Set(entries.map(({ plantId }) => plantId))])
+      deleteOldestRows.run({ plantIds, category: name, limit })
+    }
   }
 
   /** Deletes the latest care entry and what it caused in the same instant. */
@@ -67,10 +65,15 @@ export function createJournalQueries(database: Database): JournalQueries {
       const filter = plantId === undefined ? undefined : eq(journalEntries.plantId, plantId)
       return database.select(entryColumns).from(journalEntries).where(filter).orderBy(id).all()
     },
-    writeEntry,
-    writeEvent(event: GameEvent): void {
-      if (event.type === 'careUndone') deleteUndoneCare(event)
-      else writeBoundedEntry(createJournalEntry(event.type, event))
+    writeEntries,
+    writeEvents(events: readonly GameEvent[]): void {
+      const entries: JournalEntry[] = []
+      for (const event of events) {
+        if (event.type === 'careUndone') deleteUndoneCare(event)
+        else entries.push(createJournalEntry(event.type, event))
+      }
+      writeEntries(entries)
+      pruneJournals(entries)
     },
   }
 }

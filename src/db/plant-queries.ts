@@ -2,21 +2,24 @@ import { eq, sql } from 'drizzle-orm'
 import type { Infestation, Plant } from '@/domain/plant'
 import type { Database } from './database'
 import { infestations, plants } from './schema'
-import { prepareRowWriter } from './statements'
+import { prepareRowsWriter } from './statements'
 
 export interface PlantQueries {
   readPlants(): Map<string, Plant>
-  writePlant(plant: Plant): void
+  /** A parent must be stored already, or be in `changedPlants`. */
+  writePlants(changedPlants: readonly Plant[]): void
   /** Also deletes the plant's infestations, journal, slot and celebration. */
   deletePlant(plantId: string): void
 }
 
 export function createPlantQueries(database: Database): PlantQueries {
-  const writePlantRow = prepareRowWriter(database, plants, plants.id)
-  const writeInfestationRow = prepareRowWriter(database, infestations)
+  const writePlantRows = prepareRowsWriter(database, plants, plants.id)
+  const writeInfestationRows = prepareRowsWriter(database, infestations)
   const deleteInfestations = database
     .delete(infestations)
-    .where(eq(infestations.plantId, sql.placeholder('plantId')))
+    .where(
+      sql`${infestations.plantId} in (select value from json_each(${sql.placeholder('plantIds')}))`,
+    )
     .prepare()
 
   return {
@@ -38,12 +41,15 @@ export function createPlantQueries(database: Database): PlantQueries {
       )
     },
 
-    writePlant(plant: Plant): void {
-      writePlantRow(plant)
-      deleteInfestations.run({ plantId: plant.id })
-      for (const infestation of plant.infestations) {
-        writeInfestationRow({ ...infestation, plantId: plant.id })
-      }
+    writePlants(changedPlants: readonly Plant[]): void {
+      if (changedPlants.length === 0) return
+      writePlantRows(changedPlants)
+      deleteInfestations.run({ plantIds: JSON.stringify(changedPlants.map(({ id }) => id)) })
+      writeInfestationRows(
+        changedPlants.flatMap((plant) =>
+          plant.infestations.map((infestation) => ({ ...infestation, plantId: plant.id })),
+        ),
+      )
     },
 
     deletePlant(plantId: string): void {

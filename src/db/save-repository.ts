@@ -23,8 +23,8 @@ export interface SaveRepository {
 }
 
 export function createSaveRepository(database: Database): SaveRepository {
-  const { readPlants, writePlant, deletePlant } = createPlantQueries(database)
-  const { readJournal, writeEntry, writeEvent } = createJournalQueries(database)
+  const { readPlants, writePlants, deletePlant } = createPlantQueries(database)
+  const { readJournal, writeEntries, writeEvents } = createJournalQueries(database)
   const partWriters = createPartWriters(database)
   const partNames = Object.keys(partWriters) as (keyof TableState)[]
 
@@ -40,9 +40,9 @@ export function createSaveRepository(database: Database): SaveRepository {
     // The callback must stay synchronous: drizzle's Expo driver would not roll back a promise.
     database.transaction(() => {
       for (const plantId of deletedPlantIds) deletePlant(plantId)
-      for (const plant of changedPlants) writePlant(plant)
+      writePlants(changedPlants)
       for (const name of changedParts) partWriters[name](state, previous)
-      for (const event of events) writeEvent(event)
+      writeEvents(events)
     })
     return true
   }
@@ -81,9 +81,9 @@ export function createSaveRepository(database: Database): SaveRepository {
         for (const table of [plants, ownedItems, purchases, quizAttempts, visits]) {
           database.delete(table).run()
         }
-        for (const plant of state.plants.values()) writePlant(plant)
+        writePlants([...state.plants.values()])
         for (const name of partNames) partWriters[name](state, null)
-        for (const entry of journal) writeEntry(entry)
+        writeEntries(journal)
       })
     },
   }

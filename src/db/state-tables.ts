@@ -4,7 +4,7 @@ import type { PlantSlotId } from '@/content/room-slots'
 import type { GameState } from '@/domain/game-state'
 import type { Database } from './database'
 import * as schema from './schema'
-import { prepareRowWriter } from './statements'
+import { prepareRowsWriter } from './statements'
 
 /** The parts of the state that have a table each. Plants have their own queries. */
 export type TableState = Omit<GameState, 'plants' | 'clock'>
@@ -19,8 +19,8 @@ export function createPartWriters(database: Database): Record<keyof TableState, 
     table: Table,
     getRow: (state: TableState) => InferInsertModel<Table>,
   ): PartWriter {
-    const writeRow = prepareRowWriter(database, table, table.id)
-    return (state) => writeRow(getRow(state))
+    const writeRows = prepareRowsWriter(database, table, table.id)
+    return (state) => writeRows([getRow(state)])
   }
 
   /** For a list whose rows are added or updated, and never removed. */
@@ -29,10 +29,10 @@ export function createPartWriters(database: Database): Record<keyof TableState, 
     key: SQLiteColumn,
     getRows: (state: TableState) => readonly InferInsertModel<Table>[],
   ): PartWriter {
-    const writeRow = prepareRowWriter(database, table, key)
+    const writeRows = prepareRowsWriter(database, table, key)
     return (state, previous) => {
       const savedRows = new Set(previous ? getRows(previous) : [])
-      for (const row of getRows(state)) if (!savedRows.has(row)) writeRow(row)
+      writeRows(getRows(state).filter((row) => !savedRows.has(row)))
     }
   }
 
@@ -41,11 +41,11 @@ export function createPartWriters(database: Database): Record<keyof TableState, 
     table: Table,
     getRows: (state: TableState) => readonly InferInsertModel<Table>[],
   ): PartWriter {
-    const writeRow = prepareRowWriter(database, table)
+    const writeRows = prepareRowsWriter(database, table)
     const deleteRows = database.delete(table).prepare()
     return (state) => {
       deleteRows.run()
-      for (const row of getRows(state)) writeRow(row)
+      writeRows(getRows(state))
     }
   }
 
