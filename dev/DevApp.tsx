@@ -12,6 +12,7 @@ interface DevAppProps {
 export function DevApp({ environmentPromise }: DevAppProps): ReactElement | null {
   const [environment, setEnvironment] = useState<DevEnvironment | null>(null)
   const [loadingScenario, setLoadingScenario] = useState<ScenarioName | null>(null)
+  const [launchCount, setLaunchCount] = useState(0)
 
   useEffect(() => {
     environmentPromise.then(setEnvironment)
@@ -25,9 +26,13 @@ export function DevApp({ environmentPromise }: DevAppProps): ReactElement | null
 
   if (!environment || loadingScenario) return null
   return (
-    <View style={{ flex: 1 }}>
+    <View key={launchCount} style={{ flex: 1 }}>
       <App services={environment.services} />
-      <DevMenu environment={environment} onSelectScenario={setLoadingScenario} />
+      <DevMenu
+        environment={environment}
+        onSelectScenario={setLoadingScenario}
+        onRelaunch={() => setLaunchCount(launchCount + 1)}
+      />
     </View>
   )
 }

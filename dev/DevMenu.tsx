@@ -3,6 +3,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, Text, View } from 'react-nati
 import { DAY_MS, HOUR_MS } from '@/domain/calendar'
 import type { DevEnvironment } from './dev-environment'
 import { BILLING_MODES } from './fake-billing'
+import { FAULTS, type Fault } from './faults'
 import { SCENARIOS, type ScenarioName } from './scenarios/registry'
 
 const CLOCK_STEPS_MS = {
@@ -13,17 +14,26 @@ const CLOCK_STEPS_MS = {
   '−1 day': -DAY_MS,
 }
 
+const FAULT_LABELS: Record<Fault, string> = {
+  open: 'database does not open',
+  write: 'writes fail',
+  render: 'species page throws',
+}
+
 interface DevMenuProps {
   environment: DevEnvironment
   onSelectScenario(name: ScenarioName): void
+  /** Remounts the app, which opens the database again. */
+  onRelaunch(): void
 }
 
 /** It renders outside the app's providers, so it uses neither the theme nor the language tables. */
-export function DevMenu({ environment, onSelectScenario }: DevMenuProps): ReactElement {
+export function DevMenu({ environment, onSelectScenario, onRelaunch }: DevMenuProps): ReactElement {
   const { clock } = environment.services
   // The time on display while the menu is open; null while it is closed.
   const [time, setTime] = useState<number | null>(null)
   const [billingMode, setBillingMode] = useState(environment.getBillingMode)
+  const [activeFault, setActiveFault] = useState(environment.getFault)
 
   if (time === null) {
     return (
@@ -70,6 +80,20 @@ export function DevMenu({ environment, onSelectScenario }: DevMenuProps): ReactE
               onPress={() => {
                 environment.setBillingMode(mode)
                 setBillingMode(mode)
+              }}
+            />
+          ))}
+        </Section>
+        <Section title="Fault">
+          {[null, ...FAULTS].map((fault) => (
+            <Option
+              key={fault ?? 'none'}
+              label={fault ? FAULT_LABELS[fault] : 'none'}
+              isSelected={fault === activeFault}
+              onPress={() => {
+                environment.setFault(fault)
+                setActiveFault(fault)
+                if (fault === 'open') onRelaunch()
               }}
             />
           ))}

@@ -4,6 +4,7 @@ import type { Settings } from '@/domain/game-state'
 import type { Services } from '@/services/services'
 import { openGameStore } from '@/store/open-game-store'
 import { type BillingMode, createFakeBilling } from './fake-billing'
+import { createFaultInjector, type FaultInjector } from './faults'
 import type { LaunchOptions } from './launch-options'
 import { SCENARIOS, type ScenarioName } from './scenarios/registry'
 
@@ -11,20 +12,19 @@ const CLOCK_OFFSET_KEY = 'dev.clockOffsetMs'
 const BILLING_MODE_KEY = 'dev.billing.mode'
 const BILLING_DELAY_MS = 600
 
-/** The services of the development build and their controls. Both settings persist across reloads. */
-export interface DevEnvironment {
-  services: Services
+/** The services of the development build and their controls. Only the fault resets on a reload. */
+export interface DevEnvironment extends FaultInjector {
   /** Moves the clock by `durationMs` and reports a return to the foreground. */
   advanceClock(durationMs: number): Promise<void>
   setBillingMode(mode: BillingMode): Promise<void>
   getBillingMode(): BillingMode
-  /** Replaces the save. The app must be unmounted while this runs. */
+  /** Replaces the save and clears the fault. The app must be unmounted while this runs. */
   loadScenario(name: ScenarioName, settings?: Partial<Settings>): Promise<void>
 }
 
 export async function createDevEnvironment(
   baseServices: Services,
-  { scenario, language, background, time, billing: billingMode }: LaunchOptions,
+  { scenario, language, background, time, billing: billingMode, fault }: LaunchOptions,
 ): Promise<DevEnvironment> {
   let clockOffsetMs = time
     ? Date.parse(time) - Date.now()
@@ -43,7 +43,7 @@ export async function createDevEnvironment(
   baseServices.appLifecycle.subscribe(appLifecycle.emit)
 
   const clock = { getTime: () => Date.now() + clockOffsetMs }
-  const services: Services = { ...baseServices, clock, appLifecycle, billing }
+  const faultInjector = createFaultInjector({ ...baseServices, clock, appLifecycle, billing })
 
   function persistControls(): Promise<void> {
     return AsyncStorage.multiSet([
@@ -53,7 +53,7 @@ export async function createDevEnvironment(
   }
 
   const environment: DevEnvironment = {
-    services,
+    ...faultInjector,
 
     advanceClock(durationMs: number): Promise<void> {
       appLifecycle.emit(false)
@@ -74,7 +74,8 @@ export async function createDevEnvironment(
       const state = SCENARIOS[name](clock.getTime())
       await AsyncStorage.clear()
       await persistControls()
-      const store = await openGameStore(services)
+      faultInjector.setFault(null)
+      const store = await openGameStore(faultInjector.services)
       store.replaceSave({
         state: { ...state, settings: { ...state.settings, ...settings } },
         journal: [],
@@ -89,5 +90,6 @@ export async function createDevEnvironment(
       ...(background && { backgroundColor: background }),
     })
   }
+  if (fault) environment.setFault(fault)
   return environment
 }

@@ -1,5 +1,6 @@
 import type { Language } from '@/content/languages'
 import type { BillingMode } from './fake-billing'
+import type { Fault } from './faults'
 import type { ScenarioName } from './scenarios/registry'
 
 /** The browser preview reads these from the query string: `/?scenario=showcase&language=de`. */
@@ -13,6 +14,8 @@ export interface LaunchOptions {
   /** An ISO 8601 date and time that the clock starts from. */
   time?: string
   billing?: BillingMode
+  /** Applies after `scenario`, and ends at the next reload. */
+  fault?: Fault
 }
 
 export const LAUNCH_OPTION_NAMES = [
@@ -21,4 +24,5 @@ export const LAUNCH_OPTION_NAMES = [
   'background',
   'time',
   'billing',
+  'fault',
 ] as const satisfies (keyof LaunchOptions)[]

@@ -6,8 +6,10 @@
  */
 import { readdirSync } from 'node:fs'
 import path from 'node:path'
-import { LANGUAGES } from '@/content/languages'
+import { expect, type Page } from '@playwright/test'
+import { LANGUAGES, type Language } from '@/content/languages'
 import { SWATCHES } from '@/theme/swatches'
+import { FAULTS, type Fault } from '../../dev/faults'
 import { openApp, waitForStableFrame } from '../../test/e2e/app-driver'
 import { VIEWPORTS } from '../../test/e2e/browser'
 import { test } from '../../test/e2e/fixtures'
@@ -15,6 +17,7 @@ import type { Shot } from './shot'
 
 const SHOTS_DIRECTORY = path.join(__dirname, 'shots')
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots')
+const LOCALES_DIRECTORY = path.join(__dirname, '../../src/i18n/locales')
 const BACKGROUNDS = { light: SWATCHES.meadow, dark: SWATCHES.forest }
 
 /** Returns the comma-separated values of the environment variable `variableName`. */
@@ -32,6 +35,21 @@ function getKeys<Key extends string>(record: Record<Key, unknown>): Key[] {
   return Object.keys(record) as Key[]
 }
 
+/** Asserts that `page` shows the error state of `expectedFault`, and no other error state. */
+async function expectErrorState(
+  page: Page,
+  language: Language,
+  expectedFault?: Fault,
+): Promise<void> {
+  const { errors } = require(path.join(LOCALES_DIRECTORY, language, 'common.json'))
+  for (const fault of FAULTS) {
+    const heading = page.getByText(errors[fault].title, { exact: true })
+    await expect(heading, `title of the ${fault} error`).toHaveCount(
+      fault === expectedFault ? 1 : 0,
+    )
+  }
+}
+
 const variants = readFilter('SHOT_VIEWPORTS', getKeys(VIEWPORTS)).flatMap((viewport) =>
   readFilter('SHOT_BACKGROUNDS', getKeys(BACKGROUNDS)).flatMap((background) =>
     readFilter('SHOT_LANGUAGES', LANGUAGES, ['en']).map((language) => ({
@@ -47,12 +65,17 @@ for (const fileName of readdirSync(SHOTS_DIRECTORY)) {
   for (const { name, prepare, ...options } of shots) {
     for (const { viewport, background, language } of variants) {
       const title = `${path.parse(fileName).name}/${name}.${viewport}.${background}.${language}`
-      test(title, async ({ page }) => {
-        await page.setViewportSize(VIEWPORTS[viewport])
-        await openApp(page, { ...options, language, background: BACKGROUNDS[background] })
-        await prepare?.(page)
-        await waitForStableFrame(page)
-        await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${title}.png`) })
+      test.describe(() => {
+        // Without a readable save, the app uses the device language.
+        test.use({ locale: language })
+        test(title, async ({ page }) => {
+          await page.setViewportSize(VIEWPORTS[viewport])
+          await openApp(page, { ...options, language, background: BACKGROUNDS[background] })
+          await prepare?.(page)
+          await waitForStableFrame(page)
+          await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${title}.png`) })
+          await expectErrorState(page, language, options.fault)
+        })
       })
     }
   }

@@ -8,5 +8,5 @@ export default defineConfig({
   fullyParallel: true,
   workers: '50%',
   outputDir: '../../test-results/screenshots',
-  use: { ...baseConfig.use, deviceScaleFactor: 2 },
+  use: { ...baseConfig.use, deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
 })

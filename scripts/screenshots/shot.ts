@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test'
 import type { ScenarioName } from '../../dev/scenarios/registry'
 import type { OpenAppOptions } from '../../test/e2e/app-driver'
 
-export interface Shot extends Pick<OpenAppOptions, 'route' | 'time' | 'billing'> {
+export interface Shot extends Pick<OpenAppOptions, 'route' | 'time' | 'billing' | 'fault'> {
   /** Kebab-case and unique in its list. */
   name: string
   scenario: ScenarioName
