@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { Pressable, useWindowDimensions, View } from 'react-native'
 import { updateSettings } from '@/domain/settings'
 import { useDispatch, useGame } from '@/store/game-context'
 import { findSwatchId, SWATCH_IDS, SWATCHES } from '@/theme/swatches'
@@ -8,10 +8,13 @@ import { Card } from './ui/Card'
 import { Icon } from './ui/Icon'
 import { Text } from './ui/Text'
 
+const THREE_COLUMN_FONT_SCALE = 1.2
+
 /** Applies a choice at once, so the whole screen is the preview. */
 export function BackgroundPicker(): ReactElement {
   const { t } = useTranslation('settings')
   const dispatch = useDispatch()
+  const isThreeColumn = useWindowDimensions().fontScale > THREE_COLUMN_FONT_SCALE
   const selectedId = useGame((state) => findSwatchId(state.settings.backgroundColor))
 
   return (
@@ -27,7 +30,7 @@ export function BackgroundPicker(): ReactElement {
               aria-label={t(`swatches.${swatchId}`)}
               aria-checked={isSelected}
               onPress={() => dispatch(updateSettings, { backgroundColor })}
-              className="min-w-[25%] grow items-center gap-0.5 active:opacity-70"
+              className={`grow items-center gap-0.5 active:opacity-70 ${isThreeColumn ? 'min-w-[33%]' : 'min-w-[25%]'}`}
             >
               <View
                 className={`rounded-full border-2 p-[3px] ${isSelected ? 'border-primary' : 'border-transparent'}`}

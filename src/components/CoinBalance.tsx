@@ -7,7 +7,8 @@ import { useGame } from '@/store/game-context'
 import { useTheme } from '@/theme/theme-context'
 import { Text } from './ui/Text'
 
-export function CoinBalance(): ReactElement {
+/** A pill, or with `isInline` small text for a subtitle. */
+export function CoinBalance({ isInline = false }: { isInline?: boolean }): ReactElement {
   const { t } = useTranslation()
   const { formatNumber } = useFormatters()
   const { shadows } = useTheme()
@@ -17,11 +18,11 @@ export function CoinBalance(): ReactElement {
       accessible
       aria-label={t('coins.balance', { count: coins })}
       testID="coin-balance"
-      className="min-h-11 flex-row items-center gap-1.5 rounded-full bg-card pr-4 pl-3"
-      style={shadows.card}
+      className={`flex-row items-center ${isInline ? 'gap-1' : 'min-h-11 gap-1.5 rounded-full bg-card pr-4 pl-3'}`}
+      style={isInline ? undefined : shadows.card}
     >
-      <PixelIcon name="coin" size={24} />
-      <Text weight="bold" maxFontSizeMultiplier={1.4}>
+      <PixelIcon name="coin" size={isInline ? 16 : 24} />
+      <Text variant={isInline ? 'label' : 'body'} weight="bold" maxFontSizeMultiplier={1.4}>
         {formatNumber(coins)}
       </Text>
     </View>

@@ -17,7 +17,13 @@ export function BackHeader({ title, subtitle, children }: BackHeaderProps): Reac
       <BackButton />
       <View className="flex-1">
         {title !== undefined && (
-          <Text role="heading" variant="heading" numberOfLines={2} className="text-center">
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+            className="text-center"
+          >
             {title}
           </Text>
         )}

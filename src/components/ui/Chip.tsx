@@ -52,7 +52,7 @@ export function ChipRow({ ref, children }: ChipRowProps): ReactElement {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-mx-5 shrink-0 grow-0"
-      contentContainerClassName="gap-2 px-5"
+      contentContainerClassName="items-center gap-2 px-5"
     >
       {children}
     </ScrollView>

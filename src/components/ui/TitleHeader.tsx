@@ -5,12 +5,19 @@ import { Text } from './Text'
 interface TitleHeaderProps {
   title: string
   subtitle?: string
+  /** Follows `subtitle` on its line. */
+  subtitleTrailing?: ReactNode
   /** Round buttons. They move to a row above the title when both do not fit. */
   children?: ReactNode
 }
 
 /** The header of a tab. */
-export function TitleHeader({ title, subtitle, children }: TitleHeaderProps): ReactElement {
+export function TitleHeader({
+  title,
+  subtitle,
+  subtitleTrailing,
+  children,
+}: TitleHeaderProps): ReactElement {
   return (
     <View className="flex-row flex-wrap-reverse items-center justify-end gap-x-2 px-5 py-3">
       <View className="min-h-11 max-w-full grow justify-center">
@@ -18,9 +25,12 @@ export function TitleHeader({ title, subtitle, children }: TitleHeaderProps): Re
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="label" color="muted">
-            {subtitle}
-          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text variant="label" color="muted" maxFontSizeMultiplier={1.4}>
+              {subtitle}
+            </Text>
+            {subtitleTrailing}
+          </View>
         )}
       </View>
       <View className="flex-row items-center gap-2">{children}</View>

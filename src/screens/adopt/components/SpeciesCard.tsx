@@ -5,6 +5,7 @@ import { PlantStand } from '@/components/PlantStand'
 import { Card } from '@/components/ui/Card'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
+import { useWindowClass } from '@/components/use-window-class'
 import { getSpecies, type SpeciesId } from '@/content/species'
 import { getAdoptionPrice } from '@/domain/adoption'
 import { LAST_STAGE } from '@/domain/plant'
@@ -24,6 +25,7 @@ interface SpeciesCardProps {
 export function SpeciesCard({ speciesId, isLocked, onPress }: SpeciesCardProps): ReactElement {
   const { t } = useTranslation(['adopt', 'common', 'species'])
   const { formatNumber } = useFormatters()
+  const { isNarrow } = useWindowClass()
   const traitLabels = useTraitLabels(speciesId)
   const price = useGame((game) => getAdoptionPrice(game, speciesId))
   const species = t(`species:${speciesId}.name`)
@@ -44,8 +46,10 @@ export function SpeciesCard({ speciesId, isLocked, onPress }: SpeciesCardProps):
         appearance={getSpeciesAppearance(speciesId, LAST_STAGE, getSpecies(speciesId).canBloom)}
         isMuted={isLocked}
       />
-      <View className="grow gap-1 px-2 py-2">
-        <Text weight="bold">{species}</Text>
+      <View className={`grow gap-1 py-2 ${isNarrow ? 'px-1' : 'px-2'}`}>
+        <Text variant={isNarrow ? 'label' : 'body'} weight="bold">
+          {species}
+        </Text>
         <SpeciesTraits speciesId={speciesId} isCompact />
       </View>
       <View

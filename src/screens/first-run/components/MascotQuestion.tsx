@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 import { Mascot } from '@/components/Mascot'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
-
-const COMPACT_WINDOW_WIDTH = 360
+import { useWindowClass } from '@/components/use-window-class'
 
 interface MascotQuestionProps {
   greeting: string
@@ -14,11 +13,11 @@ interface MascotQuestionProps {
 
 export function MascotQuestion({ greeting, question }: MascotQuestionProps): ReactElement {
   const { t } = useTranslation('firstRun')
-  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH
+  const { isNarrow } = useWindowClass()
   return (
     <View className="flex-row items-end">
       <View className="-ml-3">
-        <Mascot size={isCompact ? 96 : 128} accessibilityLabel={t('mascotDescription')} />
+        <Mascot size={isNarrow ? 96 : 128} accessibilityLabel={t('mascotDescription')} />
       </View>
       <Card radius="row" className="mb-2 flex-1 gap-1">
         <View
@@ -28,7 +27,7 @@ export function MascotQuestion({ greeting, question }: MascotQuestionProps): Rea
         <Text variant="label" color="muted">
           {greeting}
         </Text>
-        <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
+        <Text role="heading" variant={isNarrow ? 'heading' : 'title'}>
           {question}
         </Text>
       </Card>

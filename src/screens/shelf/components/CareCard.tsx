@@ -8,6 +8,7 @@ import { NIGHT_END_HOUR } from '@/domain/calendar'
 import { careForAllPlants } from '@/domain/care-actions'
 import { useDispatch, useGame } from '@/store/game-context'
 import { useFeedback } from '@/store/use-feedback'
+import { useIsCompact } from '../use-is-compact'
 import { CardHeading } from './CardHeading'
 import { PlantThumbnail } from './PlantThumbnail'
 
@@ -28,6 +29,7 @@ export function CareCard({ plantIds }: { plantIds: readonly string[] }): ReactEl
   const dispatch = useDispatch()
   const playFeedback = useFeedback()
   const { width, fontScale } = useWindowDimensions()
+  const isCompact = useIsCompact()
   const dayPeriod = useGame((game) => getDayPeriod(game.clock.now))
   const name = useGame((game) => game.plants.get(plantIds[0] ?? '')?.name ?? '')
   const count = plantIds.length
@@ -44,7 +46,11 @@ export function CareCard({ plantIds }: { plantIds: readonly string[] }): ReactEl
   }
 
   return (
-    <Card accent="primary" isPadded={false} className="gap-2 px-5 pt-3 pb-5">
+    <Card
+      accent="primary"
+      isPadded={false}
+      className={isCompact ? 'gap-3 px-5 py-4' : 'gap-2 px-5 pt-3 pb-5'}
+    >
       <CardHeading
         title={t(`care.title.${dayPeriod}`)}
         message={count === 1 ? t('care.messageSingle', { name }) : t('care.message', { count })}
@@ -57,6 +63,7 @@ export function CareCard({ plantIds }: { plantIds: readonly string[] }): ReactEl
       </CardHeading>
       <Button
         label={getButtonLabel()}
+        size={isCompact ? 'small' : 'large'}
         icon="water-drop"
         testID="care-for-all"
         onPress={careForAll}

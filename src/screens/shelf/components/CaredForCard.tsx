@@ -7,6 +7,7 @@ import { getNightDate } from '@/domain/calendar'
 import { PixelIcon } from '@/graphics/sprites/PixelIcon'
 import { useGame } from '@/store/game-context'
 import type { ShelfEntry } from '../shelf-summary'
+import { useIsCompact } from '../use-is-compact'
 import { CardHeading } from './CardHeading'
 import { PlantThumbnail } from './PlantThumbnail'
 
@@ -19,6 +20,7 @@ const HORIZONTAL_MARGIN = 64
 export function CaredForCard({ entries }: { entries: readonly ShelfEntry[] }): ReactElement {
   const { t } = useTranslation('shelf')
   const { width } = useWindowDimensions()
+  const isCompact = useIsCompact()
   const isNight = useGame((game) => getNightDate(game.clock.now) !== null)
   const fittingCount = Math.floor((width - HORIZONTAL_MARGIN) / THUMBNAIL_SIZE)
   const shownEntries = entries
@@ -27,8 +29,10 @@ export function CaredForCard({ entries }: { entries: readonly ShelfEntry[] }): R
 
   return (
     <Card accent="primary" isPadded={false}>
-      <View className="min-h-40 justify-between overflow-hidden rounded-card">
-        <View className="px-5 pt-5">
+      <View
+        className={`justify-between overflow-hidden rounded-card ${isCompact ? '' : 'min-h-40'}`}
+      >
+        <View className={`px-5 ${isCompact ? 'pt-3' : 'pt-5'}`}>
           <CardHeading
             title={t('caredFor.title')}
             message={t(isNight ? 'caredFor.nightMessage' : 'caredFor.dayMessage')}

@@ -13,10 +13,19 @@ export interface NoticeProps {
   picture: ReactNode
   accent: Accent
   href: Href
+  /** Leaves `message` to screen readers only. */
+  isMessageHidden?: boolean
 }
 
 /** A compact row that leads to `href`. */
-export function Notice({ title, message, picture, accent, href }: NoticeProps): ReactElement {
+export function Notice({
+  title,
+  message,
+  picture,
+  accent,
+  href,
+  isMessageHidden = false,
+}: NoticeProps): ReactElement {
   const { t } = useTranslation('shelf')
   return (
     <Card
@@ -25,16 +34,18 @@ export function Notice({ title, message, picture, accent, href }: NoticeProps): 
       isPadded={false}
       accessibilityLabel={t('notices.label', { title, message })}
       onPress={() => router.navigate(href)}
-      className="min-h-16 grow flex-row items-center gap-2 py-2 pr-2 pl-3"
+      className={`grow flex-row items-center gap-2 pr-2 pl-3 ${isMessageHidden ? 'min-h-14 py-1' : 'min-h-16 py-2'}`}
     >
       <View className="w-12 items-center">{picture}</View>
       <View className="flex-1">
         <Text variant="label" weight="bold">
           {title}
         </Text>
-        <Text variant="caption" color="muted">
-          {message}
-        </Text>
+        {!isMessageHidden && (
+          <Text variant="caption" color="muted">
+            {message}
+          </Text>
+        )}
       </View>
       <Icon name="chevron-right" color={accent} />
     </Card>

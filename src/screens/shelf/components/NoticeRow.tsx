@@ -8,6 +8,7 @@ import { createRescuePlant, getRescueOffer } from '@/domain/rescue'
 import { PlantSprite } from '@/graphics/plant/PlantSprite'
 import { PixelIcon } from '@/graphics/sprites/PixelIcon'
 import { useGame, useGameStore } from '@/store/game-context'
+import { useIsCompact } from '../use-is-compact'
 import { Notice, type NoticeProps } from './Notice'
 
 const MAX_NOTICE_WIDTH = 280
@@ -71,17 +72,18 @@ function useNotices(): NoticeProps[] {
 /** Several notices share one scrolling row, so they never push the grid off the screen. */
 export const NoticeRow = memo(function NoticeRow(): ReactElement | null {
   const notices = useNotices()
-  const { width } = useWindowDimensions()
+  const { width, fontScale } = useWindowDimensions()
+  const isCompact = useIsCompact()
   const [firstNotice] = notices
   if (!firstNotice) return null
   if (notices.length === 1) {
     return (
       <View>
-        <Notice {...firstNotice} />
+        <Notice {...firstNotice} isMessageHidden={isCompact} />
       </View>
     )
   }
-  const noticeWidth = Math.min(MAX_NOTICE_WIDTH, width * NOTICE_WIDTH_RATIO)
+  const noticeWidth = Math.min(MAX_NOTICE_WIDTH * fontScale, width * NOTICE_WIDTH_RATIO)
   return (
     <ScrollView
       horizontal
@@ -91,7 +93,7 @@ export const NoticeRow = memo(function NoticeRow(): ReactElement | null {
     >
       {notices.map((notice) => (
         <View key={notice.accent} style={{ width: noticeWidth }}>
-          <Notice {...notice} />
+          <Notice {...notice} isMessageHidden={isCompact} />
         </View>
       ))}
     </ScrollView>

@@ -99,7 +99,7 @@ export const PlantCard = memo(function PlantCard({
             {plant.name}
           </Text>
           <View className="flex-row items-center gap-1">
-            <Text variant="label" color="muted" className="flex-1">
+            <Text variant="label" color="muted" className="min-w-0 flex-1">
               {isWilted ? mood : stage}
             </Text>
             <Text variant="heading" weight="regular" maxFontSizeMultiplier={1.4}>

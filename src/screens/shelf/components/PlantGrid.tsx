@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState'
 import { useColumnCount } from '@/components/use-column-count'
 import { PixelIcon } from '@/graphics/sprites/PixelIcon'
 import type { ShelfSummary } from '../shelf-summary'
+import { useIsCompact } from '../use-is-compact'
 import { useShelfView } from '../use-shelf-view'
 import { AdoptTile } from './AdoptTile'
 import { FilterBar } from './FilterBar'
@@ -39,6 +40,7 @@ export function PlantGrid({ summary, header }: PlantGridProps): ReactElement {
   const { t } = useTranslation('shelf')
   const view = useShelfView(summary)
   const columnCount = useColumnCount()
+  const isCompact = useIsCompact()
   const bottomInset = useBottomInset()
   const { visiblePlantIds } = view
   const isUnfiltered = view.filter === 'all' && view.query === null
@@ -69,7 +71,7 @@ export function PlantGrid({ summary, header }: PlantGridProps): ReactElement {
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingHorizontal: LIST_PADDING, paddingBottom: bottomInset }}
         ListHeaderComponent={
-          <View className="gap-3 px-1.5 pt-1 pb-1.5">
+          <View className={`px-1.5 ${isCompact ? 'gap-2 pb-0.5' : 'gap-3 pt-1 pb-1.5'}`}>
             {view.query === null && (
               <>
                 <StatusCard summary={summary} />

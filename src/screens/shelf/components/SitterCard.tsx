@@ -7,12 +7,14 @@ import { endPause, PAUSED_INDEFINITELY } from '@/domain/pause'
 import { PixelIcon } from '@/graphics/sprites/PixelIcon'
 import { useFormatters } from '@/i18n/formatters'
 import { useDispatch, useGame } from '@/store/game-context'
+import { useIsCompact } from '../use-is-compact'
 import { CardHeading } from './CardHeading'
 
 export function SitterCard(): ReactElement {
   const { t } = useTranslation('shelf')
   const { formatLongDate } = useFormatters()
   const dispatch = useDispatch()
+  const isCompact = useIsCompact()
   const pausedUntil = useGame((game) => game.pausedUntil)
   const message =
     pausedUntil === null || pausedUntil === PAUSED_INDEFINITELY
@@ -27,6 +29,7 @@ export function SitterCard(): ReactElement {
       <Button
         label={t('sitter.end')}
         variant="card"
+        size={isCompact ? 'small' : 'large'}
         icon="play-arrow"
         onPress={() => dispatch(endPause, undefined, () => showToast(t('sitter.ended')))}
       />

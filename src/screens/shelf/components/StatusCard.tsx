@@ -7,6 +7,7 @@ import { isPaused } from '@/domain/pause'
 import { PixelIcon } from '@/graphics/sprites/PixelIcon'
 import { useGame } from '@/store/game-context'
 import type { ShelfSummary } from '../shelf-summary'
+import { useIsCompact } from '../use-is-compact'
 import { CardHeading } from './CardHeading'
 import { CareCard } from './CareCard'
 import { CaredForCard } from './CaredForCard'
@@ -17,6 +18,7 @@ import { SitterCard } from './SitterCard'
 export function StatusCard({ summary }: { summary: ShelfSummary }): ReactElement {
   const { t } = useTranslation('shelf')
   const isSitterActive = useGame(isPaused)
+  const isCompact = useIsCompact()
   const { entries, plantIds, firstDeath, atRiskCount } = summary
 
   if (isSitterActive) return <SitterCard />
@@ -26,7 +28,12 @@ export function StatusCard({ summary }: { summary: ShelfSummary }): ReactElement
         <CardHeading title={t('freshStart.title')} message={t('freshStart.message')}>
           <PixelIcon name="seed-packet" size={72} />
         </CardHeading>
-        <Button label={t('empty.adopt')} icon="add" onPress={() => router.navigate('/adopt')} />
+        <Button
+          label={t('empty.adopt')}
+          icon="add"
+          size={isCompact ? 'small' : 'large'}
+          onPress={() => router.navigate('/adopt')}
+        />
       </Card>
     )
   }
