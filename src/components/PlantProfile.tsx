@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { getAppearance } from '@/domain/appearance'
 import type { Plant } from '@/domain/plant'
 import { countDaysTogether } from '@/domain/plant-history'
@@ -11,16 +11,20 @@ import { Badge } from './ui/Badge'
 import { Text } from './ui/Text'
 import { useSpriteDescription } from './use-sprite-description'
 
+/** With less width than this, times the font scale, the text wraps below the picture. */
+const MIN_TEXT_WIDTH = 136
+
 /** A plant's picture, name, species, days with the player and end date. */
 export function PlantProfile({ plant }: { plant: Plant }): ReactElement {
   const { t } = useTranslation(['journal', 'memorial', 'species'])
   const { formatLongDate } = useFormatters()
+  const { fontScale } = useWindowDimensions()
   const describeSprite = useSpriteDescription()
   const dayCount = useGame((game) => countDaysTogether(plant, game.clock.now))
   const appearance = getAppearance(plant)
   const { status, endedAt } = plant
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row flex-wrap items-center gap-3">
       <View className="w-24">
         <PlantStand
           appearance={appearance}
@@ -29,7 +33,11 @@ export function PlantProfile({ plant }: { plant: Plant }): ReactElement {
           accessibilityLabel={describeSprite(appearance)}
         />
       </View>
-      <View accessible className="flex-1 items-start gap-0.5">
+      <View
+        accessible
+        className="shrink grow items-start gap-0.5"
+        style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}
+      >
         <Text variant="heading" className="max-w-full">
           {plant.name}
         </Text>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useTheme } from '@/theme/theme-context'
 import { Text } from './ui/Text'
 
@@ -12,10 +12,11 @@ interface SpeechBubbleProps {
 /** A plant's line. The tail points down, at the speaker. */
 export function SpeechBubble({ text, tailOffset = 0 }: SpeechBubbleProps): ReactElement {
   const { shadows } = useTheme()
+  const { width } = useWindowDimensions()
   return (
     <View testID="speech-bubble" className="max-w-full items-center self-center">
       <View className="max-w-full rounded-row bg-card px-4 py-2.5" style={shadows.card}>
-        <Text variant="label" weight="medium" className="text-center">
+        <Text variant={width < 360 ? 'caption' : 'label'} weight="medium" className="text-center">
           {text}
         </Text>
       </View>

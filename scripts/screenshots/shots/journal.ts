@@ -6,6 +6,7 @@ import { createScroll } from '../steps'
 
 const SEEDLING = { scenario: 'one-seedling', route: '/plant/plant-1/journal' } as const
 const VISIT_COUNT = 5
+const TOAST_TIMEOUT_MS = 3500
 
 /** Scenarios have no journal, so this writes one by visiting and caring daily. */
 async function playVisits(page: Page): Promise<void> {
@@ -19,6 +20,7 @@ async function playVisits(page: Page): Promise<void> {
       await waitForStableFrame(page)
     }
   }
+  await waitForStableFrame(page, TOAST_TIMEOUT_MS)
   await page.getByTestId('section-story').evaluate((element) => element.scrollIntoView())
 }
 

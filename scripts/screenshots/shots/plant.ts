@@ -22,7 +22,6 @@ export const shots: Shot[] = [
   createShot('repeated-mist', 'plant-states', 'dry-air'),
   createShot('one-pest', 'plant-states', 'one-pest'),
   createShot('three-pests', 'trouble', 'infested'),
-  createShot('danger-notice', 'trouble', 'infested', scrollToCards),
   createShot('root-rot', 'trouble', 'root-rot'),
   createShot('root-rot-cure', 'plant-states', 'curing', scrollToCards),
   createShot('rescue-weak', 'trouble', 'rescue', scrollToCards),

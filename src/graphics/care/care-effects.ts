@@ -144,7 +144,7 @@ export const CARE_EFFECTS: Record<CareEffectType, EffectDefinition> = {
     emitters: [
       {
         colors: GRANULE_COLORS,
-        count: 24,
+        count: 40,
         size: 2,
         span: [0.14, 0.8],
         from: [40, 25],
@@ -238,7 +238,7 @@ export const CARE_EFFECTS: Record<CareEffectType, EffectDefinition> = {
         arc: 3,
       },
     ],
-    hop: { start: 0.16, end: 0.5, height: 12 },
+    hop: { start: 0.16, end: 0.5, height: 7 },
   },
   cutting: {
     sprites: [

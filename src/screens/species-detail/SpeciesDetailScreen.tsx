@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { BackHeader } from '@/components/ui/BackHeader'
 import { Badge } from '@/components/ui/Badge'
 import { Screen } from '@/components/ui/Screen'
@@ -15,11 +15,14 @@ import { SpeciesPhoto } from './components/SpeciesPhoto'
 import { StageGallery } from './components/StageGallery'
 import { ToxicityCard } from './components/ToxicityCard'
 
+/** Fits the longest one-word family name. */
+const MIN_FIELD_WIDTH = 152
 const DIFFICULTY_ACCENTS = { 1: 'primary', 2: 'gold', 3: 'warning' } as const
 
 export function SpeciesDetailScreen(): ReactElement {
   const { t } = useTranslation(['speciesDetail', 'species', 'common'])
   const { speciesId } = useLocalSearchParams<{ speciesId: string }>()
+  const { fontScale, width } = useWindowDimensions()
   const species = ALL_SPECIES.find(({ id }) => id === speciesId)
   if (!species) return <NotFoundScreen />
 
@@ -30,7 +33,7 @@ export function SpeciesDetailScreen(): ReactElement {
       <StageGallery species={species} />
       <View className="gap-1 px-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text role="heading" variant="display" className="max-w-full">
+          <Text role="heading" variant={width < 360 ? 'title' : 'display'} className="max-w-full">
             {name}
           </Text>
           <Badge
@@ -40,13 +43,16 @@ export function SpeciesDetailScreen(): ReactElement {
             accent={DIFFICULTY_ACCENTS[difficulty]}
           />
         </View>
-        <Text color="muted" className="italic">
-          {species.scientificName}
-        </Text>
+        <Text color="muted">{species.scientificName}</Text>
         <Text weight="medium">{t(`species:${id}.tagline`)}</Text>
-        <View className="flex-row gap-3 pt-2">
+        <View className="flex-row flex-wrap gap-x-3 gap-y-2 pt-2">
           {(['origin', 'family'] as const).map((field) => (
-            <View key={field} accessible className="flex-1">
+            <View
+              key={field}
+              accessible
+              className="shrink grow"
+              style={{ flexBasis: MIN_FIELD_WIDTH * fontScale }}
+            >
               <Text variant="caption" color="muted">
                 {t(field)}
               </Text>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { METER_STYLES } from '@/components/care-styles'
 import { Card } from '@/components/ui/Card'
 import { IconCircle } from '@/components/ui/IconCircle'
@@ -18,6 +18,9 @@ const BAR_OFFSETS = Array.from(
   (_, index) => index - HEALTH_HISTORY_DAYS - 1,
 )
 
+/** Above this font scale the heading needs the icon's width. */
+const MAX_ICON_FONT_SCALE = 1.3
+
 function getBarColor(health: number, isLatest: boolean): ColorName {
   if (health < HEALTH_BAND.min) return 'health'
   return isLatest ? 'primary' : 'leaf'
@@ -28,6 +31,7 @@ export function HealthChart({ plant }: { plant: Plant }): ReactElement {
   const { t } = useTranslation(['journal', 'common'])
   const { formatNumber } = useFormatters()
   const { colors } = useTheme()
+  const { fontScale } = useWindowDimensions()
   const history = plant.healthHistory.map(Math.round)
   const latest = Math.round(plant.health)
   const values = [...history, latest]
@@ -45,7 +49,9 @@ export function HealthChart({ plant }: { plant: Plant }): ReactElement {
       }
     >
       <View className="flex-row items-center gap-3">
-        <IconCircle name={METER_STYLES.health.icon} accent={METER_STYLES.health.accent} />
+        {fontScale <= MAX_ICON_FONT_SCALE && (
+          <IconCircle name={METER_STYLES.health.icon} accent={METER_STYLES.health.accent} />
+        )}
         <View className="flex-1">
           <Text weight="bold">{t('common:meters.health')}</Text>
           {(hasHistory || isActive) && (

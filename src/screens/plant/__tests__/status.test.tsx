@@ -37,7 +37,7 @@ test.each([
   [{ stage: 3, speciesId: 'pilea', blooming: true }, 'In full flower'],
   [{ moisture: 80 }, 'Thirsty on Sunday'],
   [{ moisture: 22 }, 'Thirsty in about 4 hours'],
-  [{ health: 10, moisture: 0 }, 'Fern needs you soon'],
+  [{ health: 10, moisture: 0 }, 'Needs you soon'],
   [{ rootRot: true, moisture: 30, rootRotHours: 20 }, '20 of 48 hours with moisture below 40'],
   [{ rootRot: true, moisture: 90 }, /Repot now/],
   [{ isRescue: true, health: 30 }, /Bring its health up to 80/],
@@ -49,10 +49,17 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen()
 })
 
-test('a new plant shows no danger notice', async () => {
+test('the danger banner replaces the growth progress', async () => {
+  await renderPlantScreen({ health: 10, moisture: 0 })
+
+  expect(screen.getByTestId('danger-banner')).toHaveTextContent(/It could wilt in about 10 hours/)
+  expect(screen.queryByRole('progressbar', { name: 'Growth' })).toBeNull()
+})
+
+test('a new plant shows no danger banner', async () => {
   await renderPlantScreen()
 
-  expect(screen.queryByText('Fern needs you soon')).toBeNull()
+  expect(screen.queryByText('Needs you soon')).toBeNull()
 })
 
 test('a pause replaces every forecast with the plant sitter’s note', async () => {

@@ -9,7 +9,7 @@ import { useTheme } from '@/theme/theme-context'
 import type { CareHint } from '../care-hints'
 import { HintMark, useHintDescription } from './HintMark'
 
-const MIN_WIDTH = 52
+const MIN_WIDTH = 56
 
 interface CareButtonProps {
   careType: CareType
@@ -36,15 +36,15 @@ export function CareButton({ careType, hint, onPress }: CareButtonProps): ReactE
       style={{ flexBasis: MIN_WIDTH * fontScale }}
     >
       <View
-        className="h-14 w-full max-w-[60px] items-center justify-center rounded-[20px]"
+        className="h-[52px] w-[84%] max-w-[104px] items-center justify-center rounded-[20px]"
         style={{ backgroundColor: isSuggested ? colors[accent] : colors[`${accent}Tint`] }}
       >
         <Icon name={icon} size={26} color={isSuggested ? 'onAccent' : accent} />
         <HintMark hint={hint} />
       </View>
       <Text
-        variant={width < 360 ? 'caption' : 'label'}
-        weight={isSuggested ? 'bold' : 'medium'}
+        variant={width < 375 ? 'caption' : 'label'}
+        weight="medium"
         numberOfLines={1}
         adjustsFontSizeToFit
         className="max-w-full text-center"

@@ -30,7 +30,6 @@ export function MeterTile({ meter, reading, onPress }: MeterTileProps): ReactEle
   const { icon, accent } = METER_STYLES[meter]
   const { value, band, position } = reading
   const isComfortable = position === 'comfortable'
-  const isNarrow = width < 360
   const name = t(`common:meters.${meter}`)
   return (
     <Pressable
@@ -44,7 +43,7 @@ export function MeterTile({ meter, reading, onPress }: MeterTileProps): ReactEle
       accessibilityHint={t('meters.hint')}
       testID={`meter-${meter}`}
       onPress={() => onPress()}
-      className="min-w-[45%] grow gap-0.5 rounded-[20px] border-2 bg-card px-2.5 py-1.5 active:opacity-70"
+      className="min-w-[45%] grow gap-0.5 rounded-[20px] border-2 bg-card px-2 py-1 active:opacity-70"
       style={[
         shadows.card,
         {
@@ -54,9 +53,9 @@ export function MeterTile({ meter, reading, onPress }: MeterTileProps): ReactEle
       ]}
     >
       <View className="flex-row items-center gap-1">
-        {!isNarrow && <Icon name={icon} size={16} color={accent} />}
+        {width >= 360 && <Icon name={icon} size={16} color={accent} />}
         <Text
-          variant={isNarrow ? 'caption' : 'label'}
+          variant={width < 380 ? 'caption' : 'label'}
           weight="medium"
           numberOfLines={1}
           adjustsFontSizeToFit

@@ -21,7 +21,7 @@ export function MeterTrack({ reading: { value, band }, accent }: MeterTrackProps
     left: withTiming(`${value}%` as const, MARKER_TIMING),
   }))
   return (
-    <View className="mx-1 h-4 justify-center">
+    <View className="mx-1.5 h-4 justify-center">
       <View className="h-2 rounded-full bg-outline">
         <View
           className="absolute h-2 rounded-full"

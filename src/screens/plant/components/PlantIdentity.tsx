@@ -1,13 +1,16 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { Pressable, useWindowDimensions, View } from 'react-native'
 import { Badge } from '@/components/ui/Badge'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { getMood } from '@/domain/mood'
 import type { Mood, Plant } from '@/domain/plant'
 import type { Accent } from '@/theme/color-names'
+
+/** With less width than this, times the font scale, the mood badge wraps below the name. */
+const MIN_NAME_WIDTH = 120
 
 const MOOD_ACCENTS: Record<Mood, Accent | 'neutral'> = {
   thriving: 'primary',
@@ -35,14 +38,20 @@ function getNameVariant(name: string): 'display' | 'title' | 'heading' {
 
 export function PlantIdentity({ plant }: { plant: Plant }): ReactElement {
   const { t } = useTranslation(['plant', 'common', 'species'])
+  const { fontScale } = useWindowDimensions()
   const mood = getMood(plant)
   return (
     <View>
-      <View className="flex-row items-center gap-3">
-        <Text role="heading" variant={getNameVariant(plant.name)} className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-3">
+        <Text
+          role="heading"
+          variant={getNameVariant(plant.name)}
+          className="min-w-0 shrink grow"
+          style={{ flexBasis: MIN_NAME_WIDTH * fontScale }}
+        >
           {plant.name}
         </Text>
-        <View testID="mood-badge" className="max-w-[50%]">
+        <View testID="mood-badge" className="max-w-full">
           <Badge label={t(`common:moods.${mood}`)} accent={MOOD_ACCENTS[mood]} size="large" />
         </View>
       </View>

@@ -9,6 +9,9 @@ import { PlantIdentity } from './PlantIdentity'
 import { PlantMenu, type PlantMenuModal } from './PlantMenu'
 import { SceneLayout } from './SceneLayout'
 
+/** The panel's height down to the last meter, with one row of treatments and no wrapped text. */
+const MIN_VISIBLE_PANEL_HEIGHT = 450
+
 interface PlantViewProps {
   plant: Plant
   onDelete(): void
@@ -18,6 +21,8 @@ export function PlantView({ plant, onDelete }: PlantViewProps): ReactElement {
   const speech = useSpeech(plant)
   const actions = usePlantActions(plant, speech)
   const [modal, setModal] = useState<PlantMenuModal | 'move' | null>(null)
+  // Never decreases, so that the buttons do not move between taps when a treatment disappears.
+  const [visiblePanelHeight, setVisiblePanelHeight] = useState(MIN_VISIBLE_PANEL_HEIGHT)
 
   function openModal(nextModal: PlantMenuModal | 'move'): void {
     actions.withdrawUndo()
@@ -30,12 +35,18 @@ export function PlantView({ plant, onDelete }: PlantViewProps): ReactElement {
         plant={plant}
         speechText={speech.text}
         effect={actions.effect}
+        visiblePanelHeight={visiblePanelHeight}
         onPlantPress={actions.pressPlant}
         onMorePress={() => openModal('more')}
       >
         <PlantIdentity plant={plant} />
         {plant.status === 'active' ? (
-          <CarePanel plant={plant} actions={actions} onMovePress={() => openModal('move')} />
+          <CarePanel
+            plant={plant}
+            actions={actions}
+            onMovePress={() => openModal('move')}
+            onMetersLayout={(bottom) => setVisiblePanelHeight((height) => Math.max(height, bottom))}
+          />
         ) : (
           <EndedPanel
             name={plant.name}

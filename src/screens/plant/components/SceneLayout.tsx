@@ -17,8 +17,7 @@ import { FloatingHeader, HEADER_HEIGHT } from './FloatingHeader'
 
 /** The scene continues behind the panel's round corners. */
 const PANEL_RADIUS = 32
-/** The panel's height down to the last meter, with one row of treatments. */
-const PANEL_CORE_HEIGHT = 484
+const MIN_BOTTOM_MARGIN = 24
 const MIN_SCENE_HEIGHT = 256
 const MAX_SCENE_HEIGHT = 560
 
@@ -26,6 +25,8 @@ interface SceneLayoutProps {
   plant: Plant
   speechText: string
   effect: CareEffect | null
+  /** The height of the panel that must be visible without scrolling. The scene takes the rest. */
+  visiblePanelHeight: number
   onPlantPress(): void
   onMorePress(): void
   children: ReactNode
@@ -36,13 +37,14 @@ export function SceneLayout({
   plant,
   speechText,
   effect,
+  visiblePanelHeight,
   onPlantPress,
   onMorePress,
   children,
 }: SceneLayoutProps): ReactElement {
   const { t } = useTranslation('plant')
   const describeSprite = useSpriteDescription()
-  const { top: topInset } = useSafeAreaInsets()
+  const { top: topInset, bottom: safeAreaBottom } = useSafeAreaInsets()
   const bottomInset = useBottomInset()
   const ambience = useRoomAmbience()
   const { width: windowWidth, height: windowHeight } = useWindowDimensions()
@@ -57,9 +59,10 @@ export function SceneLayout({
   }, [effect])
 
   const appearance = getAppearance(plant)
+  const availableHeight = windowHeight - Math.max(safeAreaBottom, MIN_BOTTOM_MARGIN)
   const sceneHeight = Math.min(
     MAX_SCENE_HEIGHT,
-    Math.max(MIN_SCENE_HEIGHT + topInset, windowHeight - PANEL_CORE_HEIGHT),
+    Math.max(MIN_SCENE_HEIGHT + topInset, availableHeight - visiblePanelHeight),
   )
   const viewport = getCareViewport(width, sceneHeight + PANEL_RADIUS, {
     top: topInset + HEADER_HEIGHT,
@@ -112,7 +115,7 @@ export function SceneLayout({
           </View>
         </Pressable>
         <View
-          className="grow gap-3 rounded-t-card bg-background px-5 pt-4"
+          className="grow gap-3 rounded-t-card bg-background px-5 pt-3.5"
           style={{ paddingBottom: bottomInset }}
         >
           {children}

@@ -42,7 +42,7 @@ export function TreatmentButton({
       aria-valuetext={hintDescription}
       testID={`care-${careType}`}
       onPress={() => onPress()}
-      className="min-h-[52px] grow flex-row items-center gap-2 rounded-[20px] border-2 px-3 pt-0.5 pb-1.5 active:opacity-70"
+      className="min-h-[52px] grow flex-row items-center gap-2 rounded-[20px] border-2 px-3 pb-1 active:opacity-70"
       style={{
         flexBasis: MIN_WIDTH * fontScale,
         backgroundColor: colors[`${accent}Tint`],
@@ -54,7 +54,6 @@ export function TreatmentButton({
         <Text variant="label" weight="bold" color={accent}>
           {t(`care.${careType}`)}
         </Text>
-
         <Text variant="caption">{detail}</Text>
         {marks}
       </View>

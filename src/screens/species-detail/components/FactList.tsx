@@ -15,7 +15,7 @@ export function FactList({ species }: { species: Species }): ReactElement {
         {species.factKeys.map((key) => (
           <View key={key} className="flex-row gap-2.5">
             <Icon name="lightbulb" size={20} color="gold" />
-            <Text variant="label" className="flex-1">
+            <Text variant="label" className="min-w-0 flex-1">
               {t(`species:${key}`)}
             </Text>
           </View>
