@@ -23,6 +23,7 @@ import { Sheet } from './ui/Sheet'
 import { StepperRow } from './ui/StepperRow'
 import { Text } from './ui/Text'
 import { showToast } from './ui/toast'
+import { useWindowClass } from './use-window-class'
 
 const PRESETS = [
   { name: 'weekend', dayCount: 3 },
@@ -40,6 +41,7 @@ export function PlantSitterSheet({
   const { t } = useTranslation('pause')
   const { formatDate, formatTime } = useFormatters()
   const dispatch = useDispatch()
+  const { isNarrow } = useWindowClass()
   const today = useGame((game) => getLocalDate(game.clock.now))
   const pausedUntil = useGame(getActivePauseEnd)
   const [draftUntil, setDraftUntil] = useState<number | null>(null)
@@ -91,7 +93,7 @@ export function PlantSitterSheet({
         radius="row"
         className="flex-row items-center gap-3"
       >
-        <PixelIcon name="suitcase" size={64} />
+        {!isNarrow && <PixelIcon name="suitcase" size={64} />}
         <View accessible className="flex-1">
           <Text variant="heading">{t(pausedUntil === null ? 'invitation' : 'active')}</Text>
           <Text variant="label" color="muted">
@@ -124,10 +126,11 @@ function PauseEndPicker({ today, until, onChange }: PauseEndPickerProps): ReactE
 
   return (
     <>
-      <View className="flex-row flex-wrap justify-center gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {PRESETS.map(({ name, dayCount }) => (
           <Chip
             key={name}
+            isStretched
             label={t(`presets.${name}`)}
             isSelected={isDated && date === addDays(today, dayCount)}
             onPress={() => selectDate(addDays(today, dayCount))}

@@ -9,6 +9,8 @@ interface ChipProps {
   isSelected?: boolean
   icon?: IconName
   isDisabled?: boolean
+  /** Shares the width of its row with its siblings, and needs less padding. */
+  isStretched?: boolean
   accessibilityLabel?: string
 }
 
@@ -18,6 +20,7 @@ export function Chip({
   isSelected,
   icon,
   isDisabled = false,
+  isStretched = false,
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
   const contentColor = isSelected ? 'onAccent' : 'foreground'
@@ -28,7 +31,7 @@ export function Chip({
       aria-selected={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full px-4 py-2 active:opacity-70 ${isSelected ? 'bg-primary' : 'bg-card'} ${isDisabled ? 'opacity-40' : ''}`}
+      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full py-2 active:opacity-70 ${isStretched ? 'grow px-2' : 'px-4'} ${isSelected ? 'bg-primary' : 'bg-card'} ${isDisabled ? 'opacity-40' : ''}`}
     >
       {icon && <Icon name={icon} size={18} color={contentColor} />}
       <Text variant="label" weight={isSelected ? 'bold' : 'medium'} color={contentColor}>

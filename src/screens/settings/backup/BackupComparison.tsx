@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
+import { useColumnCount } from '@/components/use-column-count'
 import type { Backup } from '@/domain/backup/backup-schema'
 import { mergeLedgers } from '@/domain/backup/merge-ledgers'
 import { PixelIcon } from '@/graphics/sprites/PixelIcon'
@@ -12,12 +13,13 @@ import { SaveSummary } from './SaveSummary'
 /** What `backup` holds, beside the save that it would replace. */
 export function BackupComparison({ backup }: { backup: Backup }): ReactElement {
   const { t } = useTranslation('backup')
+  const isStacked = useColumnCount() === 1
   const game = useGame((state) => state)
   const keptCoins = mergeLedgers(backup, game).coins - backup.coins
 
   return (
     <>
-      <View className="flex-row gap-3">
+      <View className={isStacked ? 'gap-3' : 'flex-row gap-3'}>
         <SaveSummary
           testID="backup-summary"
           title={t('preview.backup')}

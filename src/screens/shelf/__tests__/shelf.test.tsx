@@ -1,6 +1,7 @@
 import { createTestInfestation, createTestPlant, createTestState, TEST_NOW } from '@test/factories'
 import { type RenderedApp, renderApp } from '@test/render-app'
 import { screen } from '@testing-library/react-native'
+import { Dimensions } from 'react-native'
 import { DAY_MS, getLocalDate } from '@/domain/calendar'
 import { PAUSED_INDEFINITELY } from '@/domain/pause'
 import type { Plant } from '@/domain/plant'
@@ -21,6 +22,19 @@ function getCardIds(): string[] {
 }
 
 const WILTED = { status: 'dead', health: 0, endedAt: TEST_NOW } as const
+
+describe('on a 320 by 568 window', () => {
+  const defaultWindow = Dimensions.get('window')
+  beforeAll(() => Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 1 } }))
+  afterAll(() => Dimensions.set({ window: defaultWindow }))
+
+  test('the coin balance replaces the plant count in the subtitle', async () => {
+    await renderApp({ state: createTestState({ coins: 240 }) })
+
+    expect(screen.getByText('Spring')).toBeOnTheScreen()
+    expect(screen.getByLabelText('You have 240 coins')).toBeOnTheScreen()
+  })
+})
 
 describe('the grid', () => {
   test('shows wilted plants last and omits departed ones', async () => {

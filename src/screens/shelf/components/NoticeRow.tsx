@@ -89,10 +89,10 @@ export const NoticeRow = memo(function NoticeRow(): ReactElement | null {
       horizontal
       showsHorizontalScrollIndicator={false}
       className="-mx-5 -my-3 shrink-0 grow-0"
-      contentContainerClassName="gap-2 px-5 py-3"
+      contentContainerClassName="grow gap-2 px-5 py-3"
     >
       {notices.map((notice) => (
-        <View key={notice.accent} style={{ width: noticeWidth }}>
+        <View key={notice.accent} className="grow" style={{ width: noticeWidth }}>
           <Notice {...notice} isMessageHidden={isCompact} />
         </View>
       ))}

@@ -9,8 +9,8 @@ import type { Season } from '@/domain/calendar'
 import { useGame } from '@/store/game-context'
 
 /** The window width at which the title, the buttons and a three-digit coin pill share one row. */
-const MIN_PILL_WIDTH = 380
-const EXTRA_DIGIT_WIDTH = 14
+const MIN_PILL_WIDTH = 390
+const EXTRA_DIGIT_WIDTH = 16
 /** The header's text does not scale further. */
 const MAX_FONT_SCALE = 1.5
 
