@@ -11,6 +11,7 @@ import { Button } from './ui/Button'
 import { Dialog } from './ui/Dialog'
 import { Icon } from './ui/Icon'
 import { Text } from './ui/Text'
+import { useWindowClass } from './use-window-class'
 
 export interface ToxicWarning {
   petId: PetId
@@ -35,6 +36,8 @@ export function ToxicWarningDialog({
     useShallow((game) => warning?.plantIds.flatMap((id) => game.plants.get(id) ?? []) ?? []),
   )
   const [firstPlant] = plants
+  // A short window has no space for both the picture and the second button.
+  const { isShort } = useWindowClass()
 
   return (
     <Dialog
@@ -43,6 +46,7 @@ export function ToxicWarningDialog({
       title={warning ? t(`pet.${warning.petId}.warningTitle`) : ''}
       message={t('toxicWarning.message')}
       picture={
+        !isShort &&
         warning &&
         firstPlant && (
           <View aria-hidden className="flex-row items-center gap-2">

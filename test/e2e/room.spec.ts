@@ -8,13 +8,17 @@ async function getCenter(locator: Locator): Promise<{ x: number; y: number }> {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 }
 }
 
-async function dragToTarget(page: Page, source: Locator, target: Locator): Promise<void> {
+async function startDrag(page: Page, source: Locator): Promise<void> {
   await source.hover()
   await page.mouse.down()
   // Empty slots and the tray's drop zone appear only once the drag has begun.
   const start = await getCenter(source)
   await page.mouse.move(start.x, start.y - 20, { steps: 4 })
   await expect(page.getByText('Drop here for the tray')).toBeVisible()
+}
+
+async function dragToTarget(page: Page, source: Locator, target: Locator): Promise<void> {
+  await startDrag(page, source)
   const end = await getCenter(target)
   await page.mouse.move(end.x, end.y, { steps: 6 })
   await page.mouse.up()
@@ -47,6 +51,16 @@ test('a plant is dragged from the tray to a slot and back', async ({ page }) => 
   await dragToTarget(page, vesperOnFloor, page.getByText('Drop here for the tray'))
 
   await expect(vesperInTray).toBeVisible()
+})
+
+test('a dragged tray item has no transparent or untouchable ancestor', async ({ page }) => {
+  await openApp(page, { route: '/room', scenario: 'showcase' })
+  const trayItem = page.getByTestId(/^tray-/).first()
+
+  await startDrag(page, trayItem)
+
+  await expect(trayItem).toHaveCSS('pointer-events', 'auto')
+  expect(await trayItem.evaluate((item) => item.checkVisibility({ checkOpacity: true }))).toBe(true)
 })
 
 test('decor dragged onto other decor swaps with it', async ({ page }) => {

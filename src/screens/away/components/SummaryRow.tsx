@@ -12,7 +12,7 @@ const WIDE_WINDOW_WIDTH = 520
 
 export function SummaryRow({ group }: { group: SummaryGroup }): ReactElement {
   const { t } = useTranslation('away')
-  const { width } = useWindowDimensions()
+  const { width, fontScale } = useWindowDimensions()
   const { isNarrow } = useWindowClass()
   const { type, plantCount, samplePlants } = group
 
@@ -26,9 +26,11 @@ export function SummaryRow({ group }: { group: SummaryGroup }): ReactElement {
 
   const sprites = (
     <View className="-my-2 flex-row">
-      {samplePlants.slice(0, width >= WIDE_WINDOW_WIDTH ? undefined : 1).map((plant) => (
-        <PlantSprite key={plant.id} appearance={getAppearance(plant)} size={64} />
-      ))}
+      {samplePlants
+        .slice(0, width / fontScale >= WIDE_WINDOW_WIDTH ? undefined : 1)
+        .map((plant) => (
+          <PlantSprite key={plant.id} appearance={getAppearance(plant)} size={64} />
+        ))}
     </View>
   )
 

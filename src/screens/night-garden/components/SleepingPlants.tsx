@@ -7,6 +7,8 @@ import { PLANT_SLOT_IDS, type PlantSlotId } from '@/content/room-slots'
 import { getPlantFrame, getViewportRect, type RoomViewport } from '@/graphics/room/room-geometry'
 import type { Rect } from '@/graphics/room/room-layout'
 import { useGame } from '@/store/game-context'
+import { SWATCHES } from '@/theme/swatches'
+import { ThemeProvider } from '@/theme/theme-context'
 
 const SPEECH_DURATION_MS = 4000
 const BUBBLE_WIDTH = 200
@@ -55,6 +57,7 @@ function AnchoredBubble({
   viewport,
 }: Speech & { viewport: RoomViewport }): ReactElement {
   const { fontScale } = useWindowDimensions()
+  const language = useGame((game) => game.settings.language)
   const width = Math.min(BUBBLE_WIDTH * fontScale, viewport.width - 2 * BUBBLE_MARGIN)
   const speakerX = rect.x + rect.width / 2
   const maxLeft = viewport.width - width - BUBBLE_MARGIN
@@ -67,7 +70,12 @@ function AnchoredBubble({
       className="absolute justify-end"
       style={{ top: BUBBLE_MARGIN, left, width, minHeight: tailY - BUBBLE_MARGIN }}
     >
-      <SpeechBubble text={text} tailOffset={speakerX - left - width / 2} />
+      {/* The scene is always dark, so the bubble uses a light palette on any background. */}
+      <View className="flex-row">
+        <ThemeProvider backgroundColor={SWATCHES.meadow} language={language}>
+          <SpeechBubble text={text} tailOffset={speakerX - left - width / 2} />
+        </ThemeProvider>
+      </View>
     </View>
   )
 }

@@ -82,12 +82,7 @@ export function RoomEditor({ selection, onOpenModal, onChangePot }: RoomEditorPr
             <Tray selection={selection} />
             {/* An opaque sibling hides the tray and blocks new touches. A drag from the tray needs
                 its ancestors to stay mounted, opaque and touchable until the gesture ends. */}
-            {item && (
-              <View
-                testID="tray-cover"
-                className="absolute inset-x-0 -top-3 -bottom-4 bg-background"
-              />
-            )}
+            {item && <View className="absolute inset-x-0 -top-3 -bottom-4 bg-background" />}
           </View>
         </View>
       </ScrollView>

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { useBottomInset } from '@/components/ui/bottom-inset'
 import { Text } from '@/components/ui/Text'
+import { useColumnCount } from '@/components/use-column-count'
 import type { Item } from '@/content/items'
 import { isItemOwned } from '@/domain/inventory'
 import { useGame } from '@/store/game-context'
@@ -11,13 +12,6 @@ import { CoinPacks } from './CoinPacks'
 import { EarningOptions } from './EarningOptions'
 import { ShopTile } from './ShopTile'
 
-/** `textWidth` is the window width in points, divided by the font scale. */
-function getColumnClass(textWidth: number): string {
-  if (textWidth < 250) return 'w-full'
-  if (textWidth < 540) return 'w-1/2'
-  return textWidth < 700 ? 'w-1/3' : 'w-1/4'
-}
-
 interface CategoryPageProps {
   category: Category
   onOpenItem(item: Item): void
@@ -25,7 +19,7 @@ interface CategoryPageProps {
 
 export function CategoryPage({ category, onOpenItem }: CategoryPageProps): ReactElement {
   const { t } = useTranslation('shop')
-  const { width, fontScale } = useWindowDimensions()
+  const columnCount = useColumnCount()
   const bottomInset = useBottomInset()
   const items = getCategoryItems(category)
   const ownedCount = useGame((game) => items.filter(({ id }) => isItemOwned(game, id)).length)
@@ -56,7 +50,7 @@ export function CategoryPage({ category, onOpenItem }: CategoryPageProps): React
         ) : (
           <View className="-m-1.5 flex-row flex-wrap">
             {items.map((item) => (
-              <View key={item.id} className={`p-1.5 ${getColumnClass(width / fontScale)}`}>
+              <View key={item.id} className="p-1.5" style={{ width: `${100 / columnCount}%` }}>
                 <ShopTile item={item} onPress={() => onOpenItem(item)} />
               </View>
             ))}
