@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
-import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated'
+import Animated, { clamp, useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { SpeechBubble } from '@/components/SpeechBubble'
 import { useBottomInset } from '@/components/ui/bottom-inset'
@@ -20,6 +20,10 @@ const PANEL_RADIUS = 32
 const MIN_BOTTOM_MARGIN = 24
 const MIN_SCENE_HEIGHT = 256
 const MAX_SCENE_HEIGHT = 560
+/** Keeps the grow lamp, which hangs above the plant, below the speech bubble. */
+const LAMP_CLEARANCE = 24
+/** The height that the speech bubble gains when the font scale doubles. */
+const SPEECH_HEIGHT_PER_FONT_SCALE = 120
 
 interface SceneLayoutProps {
   plant: Plant
@@ -47,7 +51,7 @@ export function SceneLayout({
   const { top: topInset, bottom: safeAreaBottom } = useSafeAreaInsets()
   const bottomInset = useBottomInset()
   const ambience = useRoomAmbience()
-  const { width: windowWidth, height: windowHeight } = useWindowDimensions()
+  const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions()
   const [width, setWidth] = useState(windowWidth)
   const scrollY = useSharedValue(0)
   const handleScroll = useAnimatedScrollHandler((event) => scrollY.set(event.contentOffset.y))
@@ -59,13 +63,16 @@ export function SceneLayout({
   }, [effect])
 
   const appearance = getAppearance(plant)
+  // The bubble's text stops scaling at 2.
+  const speechClearance = (clamp(fontScale, 1, 2) - 1) * SPEECH_HEIGHT_PER_FONT_SCALE
+  const lampClearance = plant.placement === 'lamp' ? LAMP_CLEARANCE : 0
   const availableHeight = windowHeight - Math.max(safeAreaBottom, MIN_BOTTOM_MARGIN)
   const sceneHeight = Math.min(
     MAX_SCENE_HEIGHT,
-    Math.max(MIN_SCENE_HEIGHT + topInset, availableHeight - visiblePanelHeight),
+    Math.max(MIN_SCENE_HEIGHT + topInset + speechClearance, availableHeight - visiblePanelHeight),
   )
   const viewport = getCareViewport(width, sceneHeight + PANEL_RADIUS, {
-    top: topInset + HEADER_HEIGHT,
+    top: topInset + HEADER_HEIGHT + speechClearance + lampClearance,
     bottom: PANEL_RADIUS,
   })
   return (
