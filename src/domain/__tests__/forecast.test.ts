@@ -1,7 +1,7 @@
 import { createTestPlant, createTestState, TEST_NOW } from '@test/factories'
 import { HOUR_MS } from '../calendar'
 import { createEnvironment } from '../environment'
-import { forecastTended, forecastUnattended } from '../simulation/forecast'
+import { forecastDryAir, forecastTended, forecastUnattended } from '../simulation/forecast'
 import { advanceHours, getPlant } from './helpers'
 
 const plant = createTestPlant({ moisture: 85 })
@@ -31,4 +31,13 @@ test('a tended forecast gives the first hour below 20 moisture', () => {
 
 test('a tended forecast gives the next stage', () => {
   expect(forecastTended(plant, environment).nextStageAt).toBe(TEST_NOW + 48 * HOUR_MS)
+})
+
+test('the dry air forecast gives the first hour below the humidity band', () => {
+  expect(forecastDryAir(plant, environment)).toBe(TEST_NOW + 6 * HOUR_MS)
+})
+
+test('the humidifier spares an easy species from dry air', () => {
+  const humidState = createTestState({ ownedItemIds: ['humidifier'] })
+  expect(forecastDryAir(plant, createEnvironment(humidState))).toBeNull()
 })

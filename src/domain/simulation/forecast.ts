@@ -50,6 +50,23 @@ export function forecastTended(plant: Plant, environment: Environment): Forecast
   })
 }
 
+/** When humidity falls below its band. Null if it already has, or if the humidifier prevents it. */
+export function forecastDryAir(plant: Plant, environment: Environment): number | null {
+  const { min } = getComfortBands(plant.speciesId).humidity
+  if (isBelow(plant.humidity, min) || environment.minHumidity >= min) return null
+  const draft = createDraft(plant)
+  let dryAirAt: number | null = null
+  simulateDraft(
+    draft,
+    environment,
+    getSimulationStart(plant, environment) + MAX_CATCH_UP_MS,
+    () => {
+      if (dryAirAt === null && isBelow(draft.humidity, min)) dryAirAt = draft.lastTickAt
+    },
+  )
+  return dryAirAt
+}
+
 function runForecast(
   plant: Plant,
   environment: Environment,

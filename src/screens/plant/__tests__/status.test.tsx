@@ -36,6 +36,7 @@ test.each([
   [{ stage: 3, speciesId: 'pilea', health: 84 }, 'Buds form at health 85'],
   [{ stage: 3, speciesId: 'pilea', blooming: true }, 'In full flower'],
   [{ moisture: 80 }, 'Thirsty on Sunday'],
+  [{ humidity: 54 }, 'Air too dry in about 10 hours'],
   [{ moisture: 22 }, 'Thirsty in about 4 hours'],
   [{ health: 10, moisture: 0 }, 'Needs you soon'],
   [{ rootRot: true, moisture: 30, rootRotHours: 20 }, '20 of 48 hours with moisture below 40'],
@@ -67,6 +68,15 @@ test('a pause replaces every forecast with the plant sitter’s note', async () 
 
   expect(screen.getByText('The plant sitter is here')).toBeOnTheScreen()
   expect(screen.queryByText(/in about|Thirsty on/)).toBeNull()
+})
+
+test.each([
+  [2, 1],
+  [3, 0],
+])('on play day %d the screen has %d getting-started cards', async (playDayCount, expected) => {
+  await renderPlantScreen({}, { progress: { playDayCount } })
+
+  expect(screen.queryAllByText('Getting started')).toHaveLength(expected)
 })
 
 test('the fact card steps to another fact', async () => {

@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { RescueProgressCard } from '@/components/RescueProgressCard'
 import { isPaused } from '@/domain/pause'
 import type { Plant } from '@/domain/plant'
-import { forecastTended } from '@/domain/simulation/forecast'
+import { forecastDryAir, forecastTended } from '@/domain/simulation/forecast'
 import { forecastImminentDeath } from '@/domain/simulation/imminent-death'
 import { useGame } from '@/store/game-context'
 import { useEnvironment } from '@/store/use-environment'
@@ -13,6 +13,7 @@ import { CuttingCard } from './CuttingCard'
 import { DangerBanner } from './DangerBanner'
 import { FactCard } from './FactCard'
 import { GrowthProgress } from './GrowthProgress'
+import { GuideCard } from './GuideCard'
 import { MeterGrid } from './MeterGrid'
 import { OutlookCard } from './OutlookCard'
 import { PauseCard } from './PauseCard'
@@ -40,6 +41,7 @@ export function CarePanel({
   const now = useGame((game) => game.clock.now)
   const isGamePaused = useGame(isPaused)
   const forecast = useMemo(() => forecastTended(plant, environment), [plant, environment])
+  const dryAirAt = useMemo(() => forecastDryAir(plant, environment), [plant, environment])
   const { deathAt } = useMemo(() => forecastImminentDeath(plant, environment), [plant, environment])
   return (
     <>
@@ -69,7 +71,8 @@ export function CarePanel({
       {isGamePaused && <PauseCard />}
       {plant.rootRot && <RootRotCard plant={plant} />}
       {plant.isRescue && <RescueProgressCard plant={plant} />}
-      {!isGamePaused && <OutlookCard forecast={forecast} now={now} />}
+      <GuideCard />
+      {!isGamePaused && <OutlookCard forecast={forecast} dryAirAt={dryAirAt} now={now} />}
       <CuttingCard plant={plant} now={now} onPress={actions.propagatePlant} />
       <FactCard plant={plant} />
     </>

@@ -12,24 +12,26 @@ import { useFormatters } from '@/i18n/formatters'
 /** Further ahead, a weekday could be mistaken for today. */
 const MAX_WEEKDAY_LEAD_MS = 6 * DAY_MS
 
-/** When the plant next needs water and food. */
-export function OutlookCard({
-  forecast,
-  now,
-}: {
+interface OutlookCardProps {
   forecast: Forecast
+  dryAirAt: number | null
   now: number
-}): ReactElement | null {
+}
+
+/** When the plant next needs misting, water and food. */
+export function OutlookCard({ forecast, dryAirAt, now }: OutlookCardProps): ReactElement | null {
   const { t } = useTranslation('plant')
   const { formatTimeUntil, formatWeekday } = useFormatters()
   const needs = [
+    { need: 'dryAir', at: dryAirAt, ...CARE_STYLES.mist },
     { need: 'thirst', at: forecast.thirstAt, ...CARE_STYLES.water },
     { need: 'hunger', at: forecast.hungerAt, ...CARE_STYLES.feed },
   ] as const
   if (needs.every(({ at }) => at === null)) return null
 
-  function describeNeed(need: 'thirst' | 'hunger', at: number): string {
+  function describeNeed(need: 'dryAir' | 'thirst' | 'hunger', at: number): string {
     const leadMs = at - now
+    if (need === 'dryAir') return t('outlook.dryAir', { timeUntil: formatTimeUntil(leadMs) })
     return leadMs >= DAY_MS && leadMs < MAX_WEEKDAY_LEAD_MS
       ? t(`outlook.${need}.onWeekday`, { weekday: formatWeekday(at) })
       : t(`outlook.${need}.relative`, { timeUntil: formatTimeUntil(leadMs) })
