@@ -10,7 +10,6 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   '@shopify',
   'nativewind',
-  'sonner-native',
   '@formatjs',
 ]
 

@@ -6,6 +6,11 @@ const { withNativeWind } = require('nativewind/metro')
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot)
   config.resolver.sourceExts.push('sql')
+  // Babel's module transform gives less bytecode than Expo's default, which adds a getter function
+  // for every export.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: false, inlineRequires: false },
+  })
   return withNativeWind(config, {
     input: path.join(__dirname, 'src/global.css'),
     configPath: path.join(__dirname, 'tailwind.config.js'),

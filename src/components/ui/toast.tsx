@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, useEffect } from 'react'
 import { Pressable, View } from 'react-native'
-import { FadeInDown, FadeOut } from 'react-native-reanimated'
-import { Toaster, toast } from 'sonner-native'
+import Animated, { FadeInDown } from 'react-native-reanimated'
+import { create } from 'zustand'
 import { useTheme } from '@/theme/theme-context'
 import { announceMessage } from './announce'
 import { TAB_BAR_HEIGHT, useTabBarMargin } from './bottom-inset'
@@ -11,7 +11,7 @@ import { Text } from './Text'
 const DURATION_MS = 3000
 const ACTION_DURATION_MS = 5000
 const TAB_BAR_GAP = 8
-const ANIMATION = { enter: FadeInDown.duration(200), exit: FadeOut.duration(120) }
+const ENTER_ANIMATION = FadeInDown.duration(200)
 
 interface ToastOptions {
   icon?: IconName
@@ -19,12 +19,17 @@ interface ToastOptions {
   action?: { label: string; onPress(): void }
 }
 
-function Toast({
-  message,
-  icon,
-  isError = false,
-  action,
-}: ToastOptions & { message: string }): ReactElement {
+interface ToastContent extends ToastOptions {
+  message: string
+}
+
+/** `showCount` keys the toast, so that each one enters anew. */
+const useToastStore = create<{ content: ToastContent | null; showCount: number }>(() => ({
+  content: null,
+  showCount: 0,
+}))
+
+function Toast({ message, icon, isError = false, action }: ToastContent): ReactElement {
   const { colors, shadows } = useTheme()
   const contentColor = isError ? 'onAccent' : 'background'
   return (
@@ -57,28 +62,38 @@ function Toast({
 }
 
 export function dismissToast(): void {
-  toast.dismiss()
+  useToastStore.setState({ content: null })
 }
 
 /** Replaces the current toast, and announces `message` to screen readers. */
 export function showToast(message: string, options: ToastOptions = {}): void {
-  dismissToast()
-  toast.custom(<Toast message={message} {...options} />, {
-    duration: options.action ? ACTION_DURATION_MS : DURATION_MS,
-  })
+  useToastStore.setState(({ showCount }) => ({
+    content: { message, ...options },
+    showCount: showCount + 1,
+  }))
   announceMessage(message)
 }
 
-export function ToastHost(): ReactElement {
-  const offset = useTabBarMargin() + TAB_BAR_HEIGHT + TAB_BAR_GAP
+export function ToastHost(): ReactElement | null {
+  const { content, showCount } = useToastStore()
+  const bottom = useTabBarMargin() + TAB_BAR_HEIGHT + TAB_BAR_GAP
+
+  useEffect(() => {
+    if (!content) return
+    const timeout = setTimeout(dismissToast, content.action ? ACTION_DURATION_MS : DURATION_MS)
+    return () => clearTimeout(timeout)
+  }, [content])
+  useEffect(() => dismissToast, [])
+
+  if (!content) return null
   return (
-    <Toaster
-      // On iOS the full-window overlay is modal to VoiceOver, and would hide the screen.
-      fullWindowOverlay={false}
-      position="bottom-center"
-      offset={offset}
-      animation={ANIMATION}
-      swipeToDismissDirection="left"
-    />
+    <Animated.View
+      key={showCount}
+      entering={ENTER_ANIMATION}
+      pointerEvents="box-none"
+      style={{ position: 'absolute', left: 0, right: 0, bottom }}
+    >
+      <Toast {...content} />
+    </Animated.View>
   )
 }

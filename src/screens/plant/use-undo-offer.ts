@@ -15,7 +15,6 @@ interface UndoOffer {
 export function useUndoOffer(onUndone: () => void): UndoOffer {
   const { t } = useTranslation(['plant', 'common'])
   const dispatch = useDispatch()
-  // The toast's own timer pauses in the background, while the simulation continues.
   const offer = useRef<{ undo: CareUndo; expiryTimeout: ReturnType<typeof setTimeout> }>(null)
 
   const withdrawUndo = useCallback((): void => {
@@ -27,7 +26,7 @@ export function useUndoOffer(onUndone: () => void): UndoOffer {
   useFocusEffect(useCallback(() => withdrawUndo, [withdrawUndo]))
 
   function applyUndo(undo: CareUndo): void {
-    // A dismissed toast stays tappable during its exit animation.
+    // A double tap can arrive before the toast has gone.
     if (offer.current?.undo !== undo) return
     withdrawUndo()
     dispatch(undoCare, undo, () => {
