@@ -1,3 +1,4 @@
+import { useSegments } from 'expo-router'
 import { type ReactElement, useEffect } from 'react'
 import { Pressable, View } from 'react-native'
 import Animated, { FadeInDown } from 'react-native-reanimated'
@@ -76,7 +77,8 @@ export function showToast(message: string, options: ToastOptions = {}): void {
 
 export function ToastHost(): ReactElement | null {
   const { content, showCount } = useToastStore()
-  const bottom = useTabBarMargin() + TAB_BAR_HEIGHT + TAB_BAR_GAP
+  const hasTabBar = useSegments()[0] === '(tabs)'
+  const bottom = useTabBarMargin() + (hasTabBar ? TAB_BAR_HEIGHT + TAB_BAR_GAP : 0)
 
   useEffect(() => {
     if (!content) return
