@@ -74,7 +74,7 @@ export function CarePanel({
       <GuideCard />
       {!isGamePaused && <OutlookCard forecast={forecast} dryAirAt={dryAirAt} now={now} />}
       <CuttingCard plant={plant} now={now} onPress={actions.propagatePlant} />
-      <FactCard plant={plant} />
+      <FactCard speciesId={plant.speciesId} />
     </>
   )
 }

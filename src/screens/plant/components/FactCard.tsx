@@ -1,21 +1,24 @@
-import { type ReactElement, useState } from 'react'
+import { memo, type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { announceMessage } from '@/components/ui/announce'
 import { Card } from '@/components/ui/Card'
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
-import { getSpecies } from '@/content/species'
-import type { Plant } from '@/domain/plant'
+import { getSpecies, type SpeciesId } from '@/content/species'
 import { hashText } from '@/domain/random'
 import { useGame } from '@/store/game-context'
 
 /** One of the species' facts. The date chooses the first, and a button steps through the rest. */
-export function FactCard({ plant }: { plant: Plant }): ReactElement {
+export const FactCard = memo(function FactCard({
+  speciesId,
+}: {
+  speciesId: SpeciesId
+}): ReactElement {
   const { t } = useTranslation(['plant', 'species'])
   const date = useGame((game) => game.clock.latestDate)
   const [offset, setOffset] = useState(0)
-  const facts = getSpecies(plant.speciesId).factKeys.map((key) => t(`species:${key}`))
+  const facts = getSpecies(speciesId).factKeys.map((key) => t(`species:${key}`))
   const getFact = (factOffset: number): string =>
     facts[(Math.abs(hashText(date)) + factOffset) % facts.length] ?? ''
 
@@ -37,4 +40,4 @@ export function FactCard({ plant }: { plant: Plant }): ReactElement {
       <IconButton icon="autorenew" label={t('fact.next')} onPress={showNextFact} />
     </Card>
   )
-}
+})

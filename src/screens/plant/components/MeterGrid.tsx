@@ -26,7 +26,7 @@ export function MeterGrid({ plant }: { plant: Plant }): ReactElement {
           key={meter}
           meter={meter}
           reading={getMeterReading(plant, meter)}
-          onPress={() => setExplainedMeter(meter)}
+          onPress={setExplainedMeter}
         />
       ))}
       <Sheet

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, useWindowDimensions, View } from 'react-native'
 import { METER_STYLES } from '@/components/care-styles'
@@ -20,10 +20,10 @@ export const POSITION_ICONS = {
 interface MeterTileProps {
   meter: DisplayedMeter
   reading: MeterReading
-  onPress(): void
+  onPress(meter: DisplayedMeter): void
 }
 
-export function MeterTile({ meter, reading, onPress }: MeterTileProps): ReactElement {
+function MeterTileView({ meter, reading, onPress }: MeterTileProps): ReactElement {
   const { t } = useTranslation(['plant', 'common'])
   const { colors, shadows } = useTheme()
   const { fontScale, width } = useWindowDimensions()
@@ -42,7 +42,7 @@ export function MeterTile({ meter, reading, onPress }: MeterTileProps): ReactEle
       })}
       accessibilityHint={t('meters.hint')}
       testID={`meter-${meter}`}
-      onPress={() => onPress()}
+      onPress={() => onPress(meter)}
       className="min-w-[45%] grow gap-0.5 rounded-[20px] border-2 bg-card px-2 py-1 active:opacity-70"
       style={[
         shadows.card,
@@ -74,3 +74,14 @@ export function MeterTile({ meter, reading, onPress }: MeterTileProps): ReactEle
     </Pressable>
   )
 }
+
+/** A care action changes one meter, so the other tiles skip rendering. */
+export const MeterTile = memo(
+  MeterTileView,
+  (previous, next) =>
+    previous.meter === next.meter &&
+    previous.onPress === next.onPress &&
+    previous.reading.value === next.reading.value &&
+    previous.reading.position === next.reading.position &&
+    previous.reading.band === next.reading.band,
+)
