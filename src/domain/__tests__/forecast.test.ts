@@ -1,7 +1,7 @@
 import { createTestPlant, createTestState, TEST_NOW } from '@test/factories'
 import { HOUR_MS } from '../calendar'
 import { createEnvironment } from '../environment'
-import { forecastDryAir, forecastTended, forecastUnattended } from '../simulation/forecast'
+import { forecastTended, forecastUnattended } from '../simulation/forecast'
 import { advanceHours, getPlant } from './helpers'
 
 const plant = createTestPlant({ moisture: 85 })
@@ -34,10 +34,10 @@ test('a tended forecast gives the next stage', () => {
 })
 
 test('the dry air forecast gives the first hour below the humidity band', () => {
-  expect(forecastDryAir(plant, environment)).toBe(TEST_NOW + 6 * HOUR_MS)
+  expect(forecastUnattended(plant, environment).dryAirAt).toBe(TEST_NOW + 6 * HOUR_MS)
 })
 
 test('the humidifier spares an easy species from dry air', () => {
   const humidState = createTestState({ ownedItemIds: ['humidifier'] })
-  expect(forecastDryAir(plant, createEnvironment(humidState))).toBeNull()
+  expect(forecastUnattended(plant, createEnvironment(humidState)).dryAirAt).toBeNull()
 })

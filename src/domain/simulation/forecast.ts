@@ -16,6 +16,7 @@ const TENDED_HORIZON_MS = 45 * DAY_MS
 export interface Forecast {
   thirstAt: number | null
   hungerAt: number | null
+  dryAirAt: number | null
   bugsAt: number | null
   rootRotAt: number | null
   nextStageAt: number | null
@@ -30,6 +31,10 @@ export function isThirsty(plant: Plant): boolean {
 
 export function isHungry(plant: Plant): boolean {
   return isBelow(plant.nutrients, getComfortBands(plant.speciesId).nutrients.min)
+}
+
+function isAirDry(plant: Plant): boolean {
+  return isBelow(plant.humidity, getComfortBands(plant.speciesId).humidity.min)
 }
 
 function countSeverePests(plant: Plant): number {
@@ -50,23 +55,6 @@ export function forecastTended(plant: Plant, environment: Environment): Forecast
   })
 }
 
-/** When humidity falls below its band. Null if it already has, or if the humidifier prevents it. */
-export function forecastDryAir(plant: Plant, environment: Environment): number | null {
-  const { min } = getComfortBands(plant.speciesId).humidity
-  if (isBelow(plant.humidity, min) || environment.minHumidity >= min) return null
-  const draft = createDraft(plant)
-  let dryAirAt: number | null = null
-  simulateDraft(
-    draft,
-    environment,
-    getSimulationStart(plant, environment) + MAX_CATCH_UP_MS,
-    () => {
-      if (dryAirAt === null && isBelow(draft.humidity, min)) dryAirAt = draft.lastTickAt
-    },
-  )
-  return dryAirAt
-}
-
 function runForecast(
   plant: Plant,
   environment: Environment,
@@ -76,9 +64,11 @@ function runForecast(
   const draft = createDraft(plant)
   const wasThirsty = isThirsty(plant)
   const wasHungry = isHungry(plant)
+  const wasAirDry = isAirDry(plant)
   const severePestCount = countSeverePests(plant)
   let thirstAt: number | null = null
   let hungerAt: number | null = null
+  let dryAirAt: number | null = null
   let bugsAt: number | null = null
 
   const until = getSimulationStart(plant, environment) + horizonMs
@@ -86,6 +76,7 @@ function runForecast(
     if (draft.status !== 'active') return
     if (thirstAt === null && !wasThirsty && isThirsty(draft)) thirstAt = draft.lastTickAt
     if (hungerAt === null && !wasHungry && isHungry(draft)) hungerAt = draft.lastTickAt
+    if (dryAirAt === null && !wasAirDry && isAirDry(draft)) dryAirAt = draft.lastTickAt
     if (bugsAt === null && countSeverePests(draft) > severePestCount) bugsAt = draft.lastTickAt
     tendHourly?.(draft)
   })
@@ -93,6 +84,7 @@ function runForecast(
   return {
     thirstAt,
     hungerAt,
+    dryAirAt,
     bugsAt,
     rootRotAt: findEventTime(events, 'rootRotStarted'),
     nextStageAt: findEventTime(events, 'grew'),

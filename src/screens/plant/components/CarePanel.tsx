@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { RescueProgressCard } from '@/components/RescueProgressCard'
 import { isPaused } from '@/domain/pause'
 import type { Plant } from '@/domain/plant'
-import { forecastDryAir, forecastTended } from '@/domain/simulation/forecast'
+import { forecastTended, forecastUnattended } from '@/domain/simulation/forecast'
 import { forecastImminentDeath } from '@/domain/simulation/imminent-death'
 import { useGame } from '@/store/game-context'
 import { useEnvironment } from '@/store/use-environment'
@@ -41,7 +41,7 @@ export function CarePanel({
   const now = useGame((game) => game.clock.now)
   const isGamePaused = useGame(isPaused)
   const forecast = useMemo(() => forecastTended(plant, environment), [plant, environment])
-  const dryAirAt = useMemo(() => forecastDryAir(plant, environment), [plant, environment])
+  const { dryAirAt } = useMemo(() => forecastUnattended(plant, environment), [plant, environment])
   const { deathAt } = useMemo(() => forecastImminentDeath(plant, environment), [plant, environment])
   return (
     <>
