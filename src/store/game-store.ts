@@ -48,8 +48,8 @@ export type Dispatch = <Params = undefined>(
 export interface GameStore
   extends Pick<StoreApi<GameSnapshot>, 'getState' | 'getInitialState' | 'subscribe'> {
   dispatch: Dispatch
-  /** Brings the game to the device time. Returns false if the write failed. */
-  tick(): boolean
+  /** Brings the game to the device time. A failed write publishes a `WriteFailure`. */
+  tick(): void
   /** Records the last-opened time. Called when the app leaves the foreground. */
   saveClock(): void
   closeAwaySummary(): void
@@ -111,13 +111,11 @@ export function createGameStore(
       saveClock()
   }
 
-  function tick(): boolean {
+  function tick(): void {
     try {
       commitTick(services.clock.getTime())
-      return true
     } catch (error) {
       if (!getState().writeFailure) reportWriteFailure(error, tick)
-      return false
     }
   }
 
